@@ -1,0 +1,42 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Named time zones are unreliable on Hermes, so `timetables.utcOffsets` lists the feed's offsets
+// in chronological order. The first entry also applies before its `fromMs`.
+function getUtcOffsetMs({ utcOffsets }, timeMs) {
+  const period = utcOffsets.findLast(({ fromMs }) => fromMs <= timeMs) ?? utcOffsets[0];
+  return period.offsetMinutes * MINUTE_MS;
+}
+
+function formatCampusDateTime(timetables, timeMs) {
+  return new Date(timeMs + getUtcOffsetMs(timetables, timeMs)).toISOString();
+}
+
+/** Returns the campus calendar date at `timeMs`, as "yyyy-MM-dd". */
+export function getCampusDate(timetables, timeMs) {
+  return formatCampusDateTime(timetables, timeMs).slice(0, 10);
+}
+
+/** Returns the campus clock time at `timeMs`, as "HH:mm". */
+export function formatCampusTime(timetables, timeMs) {
+  return formatCampusDateTime(timetables, timeMs).slice(11, 16);
+}
+
+/** Returns the campus clock time at `timeMs`, as seconds since midnight. */
+export function getCampusSecondsOfDay(timetables, timeMs) {
+  return ((timeMs + getUtcOffsetMs(timetables, timeMs)) % DAY_MS) / SECOND_MS;
+}
+
+/** Formats seconds since the start of a service date as "HH:mm". 24:15 becomes "00:15". */
+export function formatServiceSeconds(serviceSeconds) {
+  return new Date(serviceSeconds * SECOND_MS).toISOString().slice(11, 16);
+}
+
+/** Returns the instant that GTFS times on `serviceDate` count from: local noon minus 12 hours. */
+export function getServiceDateStartMs(timetables, serviceDate) {
+  const utcMidnightMs = Date.parse(serviceDate);
+  const noonMs = utcMidnightMs + 12 * HOUR_MS - getUtcOffsetMs(timetables, utcMidnightMs);
+  return utcMidnightMs - getUtcOffsetMs(timetables, noonMs);
+}

@@ -1,0 +1,5 @@
+export * from './arrivals.js';
+export * from './campusTime.js';
+export * from './geometry.js';
+export * from './serviceDates.js';
+export * from './timetable.js';
