@@ -6,7 +6,7 @@ const SATURDAY = 6;
 
 export const DAY_TYPES = ['weekday', 'saturday', 'holiday'];
 
-function getDayOfWeek(date) {
+export function getDayOfWeek(date) {
   return new Date(date).getUTCDay();
 }
 

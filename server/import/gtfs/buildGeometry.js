@@ -1,0 +1,62 @@
+import { createRouteLine } from '@yau-lok/domain';
+
+import { interpolateLinearly } from './interpolate.js';
+import { locateStops } from './locateStops.js';
+
+// The penalty per metre between a stop's candidate progress and its expected progress. Both are
+// small, so that they choose between passes of the line and never pull a stop away from its kerb.
+const DISTANCE_HINT_WEIGHT = 0.25;
+const TIME_HINT_WEIGHT = 0.01;
+
+/** Returns a trip's { shape, stopProgressMeters }. Without a shape, straight lines join its stops. */
+export function buildGeometry(trip) {
+  const positions = trip.stopTimes.map(({ platform }) => ({
+    lat: platform.stop_lat,
+    lon: platform.stop_lon,
+  }));
+  const hasShape = trip.shapePoints.length > 0;
+  const shape = hasShape
+    ? trip.shapePoints.map((point) => [point.shape_pt_lat, point.shape_pt_lon])
+    : positions.map(({ lat, lon }) => [lat, lon]);
+  const line = createRouteLine(shape);
+  const progressMeters = hasShape
+    ? locateStops(line, positions, createPenaltyFunction(trip, line))
+    : listPointProgressMeters(line);
+  // Rounding down keeps the last stop within the line's length.
+  return { shape, stopProgressMeters: progressMeters.map(Math.floor) };
+}
+
+function listPointProgressMeters({ segments, lengthMeters }) {
+  return [...segments.map(({ startMeters }) => startMeters), lengthMeters];
+}
+
+function createPenaltyFunction(trip, line) {
+  const hasDistances = [...trip.shapePoints, ...trip.stopTimes].every(
+    (row) => row.shape_dist_traveled !== undefined
+  );
+  const [expectedMeters, weight] = hasDistances
+    ? [estimateProgressFromDistances(trip, line), DISTANCE_HINT_WEIGHT]
+    : [estimateProgressFromTimes(trip, line), TIME_HINT_WEIGHT];
+  return (stopIndex, progressMeters) =>
+    weight * Math.abs(progressMeters - (expectedMeters[stopIndex] ?? progressMeters));
+}
+
+// shape_dist_traveled has no fixed unit, so the shape's own values convert it to metres.
+function estimateProgressFromDistances({ shapePoints, stopTimes }, line) {
+  const points = listPointProgressMeters(line).map((progressMeters, index) => [
+    shapePoints[index].shape_dist_traveled,
+    progressMeters,
+  ]);
+  return stopTimes.map((stopTime) => interpolateLinearly(points, stopTime.shape_dist_traveled));
+}
+
+// Assumes a constant speed. A stop without a time has no estimate.
+function estimateProgressFromTimes({ stopTimes }, { lengthMeters }) {
+  const points = [
+    [stopTimes[0].departure_time, 0],
+    [stopTimes.at(-1).arrival_time, lengthMeters],
+  ];
+  return stopTimes.map(({ arrival_time: seconds }) =>
+    seconds === undefined ? null : interpolateLinearly(points, seconds)
+  );
+}

@@ -1,0 +1,22 @@
+import { access, constants, stat } from 'node:fs/promises';
+
+import { ImportError } from './ImportError.js';
+
+const MEGABYTE_BYTES = 1024 * 1024;
+
+/** Returns the fs.Stats of `path`, or throws an ImportError when it cannot be read. */
+export async function statInputPath(path) {
+  try {
+    await access(path, constants.R_OK);
+    return await stat(path);
+  } catch (error) {
+    const cause = error.code === 'ENOENT' ? 'does not exist' : `cannot be read (${error.code})`;
+    throw new ImportError([{ fileName: path, cause }]);
+  }
+}
+
+export function assertSizeLimit({ fileName, sizeBytes, limitMegabytes, limitName = 'size' }) {
+  if (sizeBytes <= limitMegabytes * MEGABYTE_BYTES) return;
+  const cause = `exceeds the ${limitName} limit of ${limitMegabytes} MB (${sizeBytes} bytes)`;
+  throw new ImportError([{ fileName, cause }]);
+}
