@@ -1,0 +1,70 @@
+import { createRouteLine, getDistanceMeters, getPositionAlongLine } from '@yau-lok/domain';
+import { hash } from 'node:crypto';
+
+/** A vehicle is at a stop from this far before it until this far past it, along the line. */
+export const STOP_RADIUS_METERS = 30;
+const MAX_TRANSFER_METERS = 1000;
+const DIGEST_LENGTH = 12;
+
+function computeDigest(value) {
+  return hash('sha256', JSON.stringify(value)).slice(0, DIGEST_LENGTH);
+}
+
+function measureDirection(direction) {
+  const { id, shape, stopProgressMeters } = direction;
+  return {
+    ...direction,
+    line: createRouteLine(shape),
+    // Progress values mean nothing on another shape, so each trip names its line.
+    lineId: computeDigest([id, shape]),
+    departureMeters: stopProgressMeters[0] + STOP_RADIUS_METERS,
+    arrivalMeters: stopProgressMeters.at(-1) - STOP_RADIUS_METERS,
+  };
+}
+
+/** Finds the direction that starts nearest to the end of `direction`. A loop follows itself. */
+function findContinuation(direction, routeDirections) {
+  const end = getPositionAlongLine(direction.line, direction.line.lengthMeters);
+  const [nearest] = [direction, ...routeDirections]
+    .map(({ id, line }) => ({
+      nextDirectionId: id,
+      transferMeters: getDistanceMeters(end, getPositionAlongLine(line, 0)),
+    }))
+    .filter(({ transferMeters }) => transferMeters <= MAX_TRANSFER_METERS)
+    .sort((first, second) => first.transferMeters - second.transferMeters);
+  return nearest ?? { nextDirectionId: null, transferMeters: 0 };
+}
+
+function indexRoute(route) {
+  const directions = route.directions.map(measureDirection);
+  return {
+    ...route,
+    // A vehicle is matched afresh when an import moves a line or a stop of its route.
+    geometryId: computeDigest(
+      directions.map(({ lineId, stopProgressMeters }) => [lineId, stopProgressMeters])
+    ),
+    directions: directions.map((direction) => ({
+      ...direction,
+      ...findContinuation(direction, directions),
+    })),
+  };
+}
+
+/** Measures every line once, for matching and forecasting. */
+export function indexNetwork(network) {
+  const routes = network.routes.map(indexRoute);
+  const directions = routes.flatMap((route) => route.directions);
+  return {
+    routesById: new Map(routes.map((route) => [route.id, route])),
+    directionsById: new Map(directions.map((direction) => [direction.id, direction])),
+    timetables: network.timetables,
+  };
+}
+
+/** Returns the index of the first stop that a vehicle at `progressMeters` has not yet left. */
+export function getNextStopIndex({ stopProgressMeters }, progressMeters) {
+  const stopIndex = stopProgressMeters.findIndex(
+    (stopMeters) => progressMeters <= stopMeters + STOP_RADIUS_METERS
+  );
+  return stopIndex === -1 ? stopProgressMeters.length - 1 : stopIndex;
+}

@@ -1,0 +1,47 @@
+import { listProjections } from '@yau-lok/domain';
+
+const ROAD_WIDTH_METERS = 20;
+const MAX_EXCESS_OFFSET_METERS = 60;
+const OFFSET_METERS_PER_COST = 20;
+const OPPOSITE_HEADING_COST = 3;
+
+// A segment next to the nearest one projects onto their shared vertex, which is no separate pass.
+function isLocalMinimum({ progressMeters, offsetMeters }, index, projections) {
+  return ![projections[index - 1], projections[index + 1]].some(
+    (neighbor) =>
+      neighbor?.offsetMeters < offsetMeters &&
+      Math.abs(neighbor.progressMeters - progressMeters) <= Math.ceil(offsetMeters)
+  );
+}
+
+function getHeadingCost(reportedHeading, lineHeading) {
+  if (reportedHeading === null) return 0;
+  const angleRadians = ((reportedHeading - lineHeading) * Math.PI) / 180;
+  return (OPPOSITE_HEADING_COST * (1 - Math.cos(angleRadians))) / 2;
+}
+
+/**
+ * Returns one { directionId, progressMeters, matchedAtMs, cost } for each pass of the route near
+ * `fix`. The cost says how badly that pass explains the fix.
+ */
+export function listObservations(route, fix) {
+  const toleranceMeters = Math.max(ROAD_WIDTH_METERS, fix.accuracyMeters);
+
+  function getCost({ offsetMeters, heading }) {
+    // The fixes of a standing vehicle repeat one error, so they add no evidence.
+    if (!fix.isMoving) return 0;
+    const offsetCost = Math.max(0, offsetMeters - toleranceMeters) / OFFSET_METERS_PER_COST;
+    return offsetCost + getHeadingCost(fix.heading, heading);
+  }
+
+  return route.directions.flatMap(({ id, line }) =>
+    listProjections(line, fix, toleranceMeters + MAX_EXCESS_OFFSET_METERS)
+      .filter(isLocalMinimum)
+      .map((projection) => ({
+        directionId: id,
+        progressMeters: Math.round(projection.progressMeters),
+        matchedAtMs: fix.reportedAtMs,
+        cost: getCost(projection),
+      }))
+  );
+}

@@ -1,0 +1,49 @@
+import { SECOND_MS } from '@yau-lok/domain';
+
+// A trip records one unbroken observation of a vehicle along one direction: from `startMeters` at
+// `startedAtMs` to `progressMeters` at `endedAtMs`. `stepSeconds` has the duration of each whole
+// step between them. A gap or a detour starts a new record with the same `id`.
+export const STEP_METERS = 25;
+
+export function createTrip({ vehicleId, direction, progressMeters, timeMs }) {
+  return {
+    id: `${vehicleId}:${timeMs}`,
+    vehicleId,
+    directionId: direction.id,
+    lineId: direction.lineId,
+    hasDeparted: progressMeters > direction.departureMeters,
+    layoverStartedAtMs: null,
+    departedAtMs: null,
+    ...createRecording(progressMeters, timeMs),
+  };
+}
+
+export function createRecording(progressMeters, timeMs) {
+  return {
+    startMeters: progressMeters,
+    startedAtMs: timeMs,
+    progressMeters,
+    endedAtMs: timeMs,
+    stepSeconds: [],
+  };
+}
+
+function sumSteps(stepSeconds, stepCount) {
+  let totalSeconds = 0;
+  for (let index = 0; index < stepCount; index++) totalSeconds += stepSeconds[index];
+  return totalSeconds;
+}
+
+/** Extends `trip` to `progressMeters`. `getTimeMs(meters)` says when the vehicle passed a point. */
+export function extendTrip(trip, progressMeters, getTimeMs) {
+  const stepSeconds = [...trip.stepSeconds];
+  const stepCount = Math.floor((progressMeters - trip.startMeters) / STEP_METERS);
+  let totalSeconds = sumSteps(stepSeconds, stepSeconds.length);
+  while (stepSeconds.length < stepCount) {
+    const crossedAtMs = getTimeMs(trip.startMeters + (stepSeconds.length + 1) * STEP_METERS);
+    const elapsedSeconds = Math.round((crossedAtMs - trip.startedAtMs) / SECOND_MS);
+    stepSeconds.push(elapsedSeconds - totalSeconds);
+    totalSeconds = elapsedSeconds;
+  }
+  return { ...trip, progressMeters, endedAtMs: getTimeMs(progressMeters), stepSeconds };
+}
