@@ -1,5 +1,6 @@
 export * from './arrivals.js';
 export * from './campusTime.js';
+export * from './diagnostics.js';
 export * from './geometry.js';
 export * from './serviceDates.js';
 export * from './timetable.js';

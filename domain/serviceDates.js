@@ -3,6 +3,7 @@ import { DAY_MS, getCampusDate } from './campusTime.js';
 // Dates are "yyyy-MM-dd" strings, so they compare chronologically and parse as UTC.
 const SUNDAY = 0;
 const SATURDAY = 6;
+const EXPIRY_WARNING_DAYS = 30;
 
 export const DAY_TYPES = ['weekday', 'saturday', 'holiday'];
 
@@ -39,4 +40,11 @@ export function listAdjacentServiceDates(timetables, nowMs) {
 
 export function isTimetableExpired(timetables, nowMs) {
   return getCampusDate(timetables, nowMs) > timetables.endDate;
+}
+
+/** Returns "expired" after `timetables.endDate`, "expiring" from 30 days before it, else "valid". */
+export function getTimetableStatus(timetables, nowMs) {
+  if (isTimetableExpired(timetables, nowMs)) return 'expired';
+  const warningDate = addCalendarDays(timetables.endDate, -EXPIRY_WARNING_DAYS);
+  return getCampusDate(timetables, nowMs) >= warningDate ? 'expiring' : 'valid';
 }
