@@ -1,0 +1,72 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+import { OperatorError } from '../server/OperatorError.js';
+import { loadEnvironment, parseConfig } from '../server/config.js';
+import { assertConnectable, createPool } from '../server/db/pool.js';
+
+const DEFAULT_PORT = '5432';
+// Debian and its derivatives use the first. Homebrew and Postgres.app use the second.
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const MAINTENANCE_DATABASE = 'postgres';
+const INSUFFICIENT_PRIVILEGE = '42501';
+const SETUP_ADVICE = [
+  'Start PostgreSQL and give your user a role that can create databases. On Debian or Ubuntu:',
+  '  sudo -u postgres createuser --createdb "$(whoami)"',
+  'To use another server or role, set DATABASE_URL, such as postgres://user:secret@host/postgres',
+].join('\n');
+
+// psql defaults to the Unix socket and the operating system's user. pg defaults to TCP and $USER.
+function getLocalServerUrl({ PGHOST, PGPORT, PGUSER }) {
+  const port = PGPORT || DEFAULT_PORT;
+  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+    existsSync(`${directory}/.s.PGSQL.${port}`)
+  );
+  const host = encodeURIComponent(PGHOST || socketDirectory || 'localhost');
+  const user = encodeURIComponent(PGUSER || userInfo().username);
+  return `postgres://${user}@${host}:${port}/${MAINTENANCE_DATABASE}`;
+}
+
+function getServerUrl() {
+  const env = loadEnvironment();
+  return parseConfig({ DATABASE_URL: env.DATABASE_URL || getLocalServerUrl(env) }).databaseUrl;
+}
+
+async function withServer(runQueries) {
+  const pool = createPool(getServerUrl());
+  try {
+    await assertConnectable(pool, SETUP_ADVICE);
+    await runQueries(pool);
+  } catch (error) {
+    if (error.code !== INSUFFICIENT_PRIVILEGE) throw error;
+    throw new OperatorError(`PostgreSQL refused: ${error.message}\n${SETUP_ADVICE}`);
+  } finally {
+    await pool.end();
+  }
+}
+
+/**
+ * Creates the database `name` unless it exists, and returns its URL.
+ * The server is the one at DATABASE_URL, or else the local one that psql would use.
+ */
+export async function createDatabase(name) {
+  await withServer(async (pool) => {
+    const { rowCount } = await pool.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount > 0) return;
+    // The server's default encoding can be SQL_ASCII, and only template0 allows another.
+    await pool.query(
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`
+    );
+  });
+  const url = new URL(getServerUrl());
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+/** Drops the database `name` if it exists, closing any connection to it. */
+export async function dropDatabase(name) {
+  await withServer((pool) =>
+    pool.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`)
+  );
+}

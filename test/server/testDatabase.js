@@ -1,0 +1,20 @@
+import { randomBytes } from 'node:crypto';
+
+import { createDatabase, dropDatabase } from '../../dev/database.js';
+import { applyMigrations } from '../../server/db/migrations.js';
+import { createPool } from '../../server/db/pool.js';
+
+/** Creates a throwaway database with no rows. Call `drop` when the test ends. */
+export async function createTestDatabase({ isMigrated = true } = {}) {
+  const name = `yau_lok_test_${randomBytes(8).toString('hex')}`;
+  const url = await createDatabase(name);
+  const pool = createPool(url);
+  if (isMigrated) await applyMigrations(pool);
+
+  async function drop() {
+    await pool.end();
+    await dropDatabase(name);
+  }
+
+  return { url, pool, drop };
+}
