@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { deviceAdapters } from './src/adapters';
+
+registerRootComponent(() => (
+  <App adapters={deviceAdapters} apiUrl={process.env.EXPO_PUBLIC_API_URL} />
+));

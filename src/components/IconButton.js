@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { RADIUS } from '../styles/tokens';
+
+export function IconButton({ icon, label, color, style, ...touchableProps }) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

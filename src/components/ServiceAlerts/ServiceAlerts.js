@@ -1,0 +1,3 @@
+export function ServiceAlerts() {
+  return null;
+}

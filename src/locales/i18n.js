@@ -1,0 +1,18 @@
+// Hermes lacks Intl.PluralRules, and i18next reads it on import.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+
+import en from './en';
+import zhHant from './zh-Hant';
+
+export async function createI18n(language) {
+  const i18n = createInstance();
+  await i18n.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, 'zh-Hant': { translation: zhHant } },
+    // Text is never rendered as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai';
+
+import { Tabs } from './Tabs';
+import { AboutScreen } from '../screens/About/AboutScreen';
+import { ActiveTripScreen } from '../screens/ActiveTrip/ActiveTripScreen';
+import { BrowserScreen } from '../screens/Browser/BrowserScreen';
+import { ReminderSetupScreen } from '../screens/ReminderSetup/ReminderSetupScreen';
+import { RouteMapScreen } from '../screens/RouteMap/RouteMapScreen';
+import { RouteTimetableScreen } from '../screens/RouteTimetable/RouteTimetableScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StopDetailScreen } from '../screens/StopDetail/StopDetailScreen';
+import { StopSearchScreen } from '../screens/StopSearch/StopSearchScreen';
+import { isReduceMotionOnAtom } from '../state/device';
+
+const Stack = createNativeStackNavigator();
+
+export function RootStack() {
+  const animation = useAtomValue(isReduceMotionOnAtom) ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="StopSearch" component={StopSearchScreen} />
+      <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+      <Stack.Screen name="RouteTimetable" component={RouteTimetableScreen} />
+      <Stack.Screen name="ReminderSetup" component={ReminderSetupScreen} />
+      <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { getLocales } from 'expo-localization';
+import { createStore } from 'jotai';
+
+import { createI18n } from './locales/i18n';
+import { resolveLanguage } from './locales/languages';
+import { settingsAtom } from './state/settings';
+import { storageAtom } from './state/storedAtom';
+import { loadStoredAtoms } from './state/storedAtoms';
+
+const runtimesByAdapters = new WeakMap();
+
+async function createRuntime(adapters) {
+  const store = createStore();
+  store.set(storageAtom, adapters.storage);
+  await loadStoredAtoms(store);
+  const i18n = await createI18n(resolveLanguage(store.get(settingsAtom).language, getLocales()));
+  return { adapters, store, i18n };
+}
+
+/**
+ * Resolves to the part of the app that works without React. The screens and the location task
+ * share one runtime per `adapters` object, so neither overwrites what the other stored.
+ */
+export function loadRuntime(adapters) {
+  if (!runtimesByAdapters.has(adapters)) runtimesByAdapters.set(adapters, createRuntime(adapters));
+  return runtimesByAdapters.get(adapters);
+}

@@ -1,0 +1,3 @@
+export function ShuttlesScreen() {
+  return null;
+}

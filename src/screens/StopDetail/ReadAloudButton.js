@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeVisit } from '../../arrivals/arrivalText';
+import { getBannerStatus } from '../../arrivals/bannerStatus';
+import { getVisitDisplay } from '../../arrivals/visitArrivals';
+import { Button } from '../../components/Button';
+import { useLocalize } from '../../hooks/useLocalize';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useRuntime } from '../../hooks/useRuntime';
+import { speakText } from '../../speakText';
+import { getNowMs } from '../../state/clock';
+
+export function ReadAloudButton({ stop, visits, feed }) {
+  const { t, i18n } = useTranslation();
+  const localize = useLocalize();
+  const runtime = useRuntime();
+  const { timetables } = useNetwork();
+
+  function speakArrivals() {
+    const nowMs = getNowMs(runtime.store);
+    const bannerStatus = getBannerStatus(feed, timetables, nowMs);
+    const sentences = [
+      localize(stop, 'name'),
+      ...(bannerStatus ? [t(`arrivals.banners.${bannerStatus}.title`)] : []),
+      ...visits.map((visit) =>
+        describeVisit(i18n, visit, getVisitDisplay({ feed, timetables, visit, nowMs }))
+      ),
+    ];
+    speakText(runtime, sentences.join(t('common.sentenceSeparator')));
+  }
+
+  return (
+    <Button
+      label={t('stop.readAloud')}
+      icon="volume-high"
+      variant="tonal"
+      isCompact
+      onPress={speakArrivals}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { atom } from 'jotai';
+
+export const isOnlineAtom = atom(true);
+export const isScreenReaderOnAtom = atom(false);
+export const isReduceMotionOnAtom = atom(false);
