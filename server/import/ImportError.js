@@ -1,11 +1,10 @@
-/** Input that an importer refuses. The message has one line per problem. */
-export class ImportError extends Error {
-  name = 'ImportError';
+import { OperatorError } from '../OperatorError.js';
 
+/** Input that an importer refuses. The message has one line per problem. */
+export class ImportError extends OperatorError {
   /** Each problem is { fileName, rowNumber?, column?, cause }. */
   constructor(problems) {
     super(problems.map(formatProblem).join('\n'));
-    this.problems = problems;
   }
 }
 

@@ -15,6 +15,13 @@ export async function statInputPath(path) {
   }
 }
 
+/** Throws an ImportError unless `path` is a regular file: a pipe or device has no size to limit. */
+export async function getFileSizeBytes(path) {
+  const stats = await statInputPath(path);
+  if (!stats.isFile()) throw new ImportError([{ fileName: path, cause: 'is not a regular file' }]);
+  return stats.size;
+}
+
 export function assertSizeLimit({ fileName, sizeBytes, limitMegabytes, limitName = 'size' }) {
   if (sizeBytes <= limitMegabytes * MEGABYTE_BYTES) return;
   const cause = `exceeds the ${limitName} limit of ${limitMegabytes} MB (${sizeBytes} bytes)`;

@@ -3,19 +3,17 @@ import { isUtf8 } from 'node:buffer';
 
 import { ImportError } from './ImportError.js';
 
-const MAX_ROW_COUNT = 500_000;
-
 /**
  * Returns the rows that have any text, as { source: { fileName, rowNumber }, cells }. `rowNumber`
  * is the row in a spreadsheet: it counts empty rows, and not line breaks inside a cell.
  */
-export function parseCsv(fileName, bytes, options = {}) {
+export function parseCsv(fileName, bytes, { maxRowCount, ...parserOptions }) {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new ImportError([{ fileName, cause: 'is not UTF-8 text. Save it as "CSV UTF-8".' }]);
   }
-  const records = parseRecords(fileName, bytes, options);
-  if (records.length > MAX_ROW_COUNT) {
-    throw new ImportError([{ fileName, cause: `exceeds the limit of ${MAX_ROW_COUNT} rows` }]);
+  const records = parseRecords(fileName, bytes, { to: maxRowCount + 1, ...parserOptions });
+  if (records.length > maxRowCount) {
+    throw new ImportError([{ fileName, cause: `exceeds the limit of ${maxRowCount} rows` }]);
   }
   return records
     .map((cells, index) => ({
@@ -25,16 +23,14 @@ export function parseCsv(fileName, bytes, options = {}) {
     .filter(({ cells }) => cells.some(Boolean));
 }
 
-function parseRecords(fileName, bytes, options) {
+function parseRecords(fileName, bytes, parserOptions) {
   try {
     return parse(bytes, {
       bom: true,
-      ltrim: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
-      relax_quotes: true,
-      to: MAX_ROW_COUNT + 1,
-      ...options,
+      trim: true,
+      ...parserOptions,
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -10,10 +10,11 @@ export function quoteValue(value) {
 }
 
 /**
- * Parses a CSV row with a zod object schema and returns { values, problems }. `columns` names the
- * row's cells in order. An empty cell reaches the schema as undefined.
+ * Parses a CSV row with a zod object schema and returns { values, problems }.
+ * An empty cell reaches the schema as undefined.
  */
-export function validateRow(schema, columns, row) {
+export function validateRow(schema, headerRow, row) {
+  const columns = headerRow.cells;
   const input = Object.fromEntries(
     columns.map((column, index) => [column, row.cells[index] || undefined])
   );
@@ -22,11 +23,17 @@ export function validateRow(schema, columns, row) {
     const value = params?.value ?? input[column];
     return createProblem(row, column, value ? `${quoteValue(value)} ${message}` : 'is empty');
   });
+  const extraCell = row.cells.find((cell, index) => cell && !columns[index]);
+  if (extraCell) {
+    const cause = `${quoteValue(extraCell)} is in a column with no header. Put double quotes around a cell that contains the delimiter.`;
+    problems.push(createProblem(row, null, cause));
+  }
   return { values: data, problems };
 }
 
-/** Reports the schema's columns that are repeated in `columns`, or are required and absent. */
-export function listHeaderProblems(schema, columns, headerRow) {
+/** Reports the schema's columns that are repeated in the header, or are required and absent. */
+export function listHeaderProblems(schema, headerRow) {
+  const columns = headerRow.cells;
   return Object.entries(schema.shape).flatMap(([column, columnSchema]) => {
     if (columns.indexOf(column) !== columns.lastIndexOf(column)) {
       return createProblem(headerRow, column, 'appears more than once in the header');

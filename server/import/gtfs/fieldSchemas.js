@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createEnumSchema, rejectValue } from '../schemaHelpers.js';
+
 const MAX_INTEGER = 2 ** 31 - 1;
 // Arrivals look back one service date, so a trip must end before 48:00:00.
 const TIME_PATTERN = /^([0-3]?\d|4[0-7]):[0-5]\d(:[0-5]\d)?$/;
@@ -25,8 +27,7 @@ function createIntlSchema(normalizeValue, message) {
     try {
       return normalizeValue(value);
     } catch {
-      context.addIssue({ code: 'custom', message });
-      return z.NEVER;
+      return rejectValue(context, message);
     }
   });
 }
@@ -47,14 +48,10 @@ function createIntegerSchema(min) {
     .transform(Number);
 }
 
-export function createEnumSchema(...values) {
-  return z.enum(values, `is not one of ${values.join(', ')}`);
-}
-
 export const fields = {
   id: z.string().max(255, 'is longer than 255 characters'),
   text: z.string(),
-  flag: createEnumSchema('0', '1').transform((value) => value === '1'),
+  flag: createEnumSchema(['0', '1']).transform((value) => value === '1'),
   latitude: createNumberSchema(-90, 90),
   longitude: createNumberSchema(-180, 180),
   nonNegativeNumber: createNumberSchema(0, MAX_INTEGER),

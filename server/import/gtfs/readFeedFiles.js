@@ -7,7 +7,7 @@ import yauzl from 'yauzl';
 
 import { ImportError } from '../ImportError.js';
 import { listUnique } from '../collections.js';
-import { assertSizeLimit, statInputPath } from '../inputFiles.js';
+import { assertSizeLimit, getFileSizeBytes, statInputPath } from '../inputFiles.js';
 
 const MAX_ZIP_MEGABYTES = 16;
 const MAX_UNZIPPED_MEGABYTES = 32;
@@ -17,7 +17,8 @@ export async function readFeedFiles(path, fileNames) {
   const stats = await statInputPath(path);
   if (stats.isDirectory()) return readEntries(path, await listDirectoryEntries(path, fileNames));
 
-  assertSizeLimit({ fileName: path, sizeBytes: stats.size, limitMegabytes: MAX_ZIP_MEGABYTES });
+  const sizeBytes = await getFileSizeBytes(path);
+  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_ZIP_MEGABYTES });
   try {
     return await readEntries(path, await listZipEntries(path, fileNames));
   } catch (error) {
@@ -45,8 +46,7 @@ async function listDirectoryEntries(directory, fileNames) {
   return Promise.all(
     presentFileNames.map(async (fileName) => {
       const path = join(directory, fileName);
-      const { size } = await statInputPath(path);
-      return { fileName, sizeBytes: size, readBytes: () => readFile(path) };
+      return { fileName, sizeBytes: await getFileSizeBytes(path), readBytes: () => readFile(path) };
     })
   );
 }

@@ -9,6 +9,7 @@ import {
   validateRow,
 } from '../validateRow.js';
 
+const MAX_ROW_COUNT = 500_000;
 // One wrong column can fail every row of stop_times.txt.
 const MAX_REPORTED_PROBLEMS = 20;
 const TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
@@ -31,15 +32,17 @@ export async function readTables(path) {
 }
 
 function parseTable(tableName, bytes) {
-  const [header, ...rows] = bytes ? parseCsv(getFileName(tableName), bytes) : [];
+  if (!bytes) return [];
+  const [header, ...rows] = parseCsv(getFileName(tableName), bytes, { maxRowCount: MAX_ROW_COUNT });
   if (!header) return [];
+  header.cells = header.cells.map((column) => column.toLowerCase());
 
   const { schema } = TABLE_DEFINITIONS[tableName];
-  assertNoProblems(listHeaderProblems(schema, header.cells, header));
+  assertNoProblems(listHeaderProblems(schema, header));
   const parsedRows = [];
   const tableProblems = [];
   for (const row of rows) {
-    const { values, problems } = validateRow(schema, header.cells, row);
+    const { values, problems } = validateRow(schema, header, row);
     parsedRows.push({ ...values, source: row.source });
     tableProblems.push(...problems);
     if (tableProblems.length >= MAX_REPORTED_PROBLEMS) break;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createEnumSchema, fields } from './fieldSchemas.js';
+import { fields } from './fieldSchemas.js';
+import { createEnumSchema, createRangeCheck } from '../schemaHelpers.js';
 
 /** The calendar.txt columns, indexed by day of week. */
 export const DAY_COLUMNS = [
@@ -47,7 +48,7 @@ export const TABLE_DEFINITIONS = {
         route_long_name: fields.text.optional(),
         route_color: fields.color.optional(),
         route_text_color: fields.color.optional(),
-        vehicle_mode: createEnumSchema('minibus', 'bus').default('bus'),
+        vehicle_mode: createEnumSchema(['minibus', 'bus']).default('bus'),
       })
       .refine((route) => route.route_short_name ?? route.route_long_name, {
         path: ['route_short_name'],
@@ -66,7 +67,7 @@ export const TABLE_DEFINITIONS = {
       route_id: fields.id,
       service_id: fields.id,
       trip_headsign: fields.text.optional(),
-      direction_id: createEnumSchema('0', '1').default('0'),
+      direction_id: createEnumSchema(['0', '1']).default('0'),
       shape_id: fields.id.optional(),
     }),
   },
@@ -92,17 +93,16 @@ export const TABLE_DEFINITIONS = {
         start_date: fields.date,
         end_date: fields.date,
       })
-      .refine((row) => row.start_date <= row.end_date, {
-        path: ['end_date'],
-        error: 'is before start_date',
-      }),
+      .check(
+        createRangeCheck({ startColumn: 'start_date', endColumn: 'end_date', allowsEqual: true })
+      ),
   },
   calendar_dates: {
     key: ['service_id', 'date'],
     schema: z.object({
       service_id: fields.id,
       date: fields.date,
-      exception_type: createEnumSchema('1', '2'),
+      exception_type: createEnumSchema(['1', '2']),
     }),
   },
   frequencies: {
@@ -115,10 +115,7 @@ export const TABLE_DEFINITIONS = {
         end_time: fields.time,
         headway_secs: fields.positiveInteger,
       })
-      .refine((row) => row.start_time < row.end_time, {
-        path: ['end_time'],
-        error: 'is not after start_time',
-      }),
+      .check(createRangeCheck({ startColumn: 'start_time', endColumn: 'end_time' })),
   },
   shapes: {
     key: ['shape_id', 'shape_pt_sequence'],

@@ -1,0 +1,76 @@
+import { TZDate } from '@date-fns/tz';
+import { z } from 'zod';
+
+import { listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
+import { isMeridiemAmbiguous, parseClockTime, splitClockTimes } from './parseClockTimes.js';
+import { listUnique } from '../collections.js';
+import { rejectValue } from '../schemaHelpers.js';
+
+const MINUTE_SECONDS = 60;
+const HOUR_MINUTES = 60;
+// The time ends the cell, and has a colon or an AM or PM that distinguishes it from a year.
+const TRAILING_TIME_PATTERN =
+  /(?:[\sT]|(?<=日))((?:[上下]午 ?)?\d{1,2}(?::[\d:]+(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?))$/i;
+const isoInstantSchema = z.iso.datetime({ offset: true });
+
+function formatDeparture(seconds) {
+  const minutes = seconds / MINUTE_SECONDS;
+  return [Math.floor(minutes / HOUR_MINUTES), minutes % HOUR_MINUTES]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+function parseDepartures(text, context) {
+  const tokens = splitClockTimes(text);
+  if (tokens.length === 0) return rejectValue(context, 'has no time');
+  const departures = listUnique(tokens).map((token) => {
+    const seconds = parseClockTime(token);
+    if (seconds === null || seconds % MINUTE_SECONDS !== 0) {
+      return rejectValue(context, 'is not a time from 00:00 to 27:59, such as 08:15', token);
+    }
+    if (isMeridiemAmbiguous(token, tokens.at(-1))) {
+      return rejectValue(context, 'is ambiguous. Add AM or PM, or use 24-hour times.', token);
+    }
+    return formatDeparture(seconds);
+  });
+  return listUnique(departures).sort();
+}
+
+function parseDate(text, context) {
+  const readings = listDateReadings(text);
+  if (readings.length === 1) return readings[0];
+  const message =
+    readings.length === 0
+      ? `is not a date from ${MIN_YEAR} to ${MAX_YEAR}, such as 2027-02-01`
+      : `is ambiguous. Write ${readings.join(' or ')}.`;
+  return rejectValue(context, message, text);
+}
+
+function parseInstant(text, timeZone, context) {
+  if (isoInstantSchema.safeParse(text).success) {
+    const date = parseDate(text.split('T')[0], context);
+    return date === z.NEVER ? z.NEVER : new Date(text).toISOString();
+  }
+  const [dateText, timeText = ''] = text.split(TRAILING_TIME_PATTERN);
+  const seconds = parseClockTime(splitClockTimes(timeText).join(' '));
+  if (seconds === null)
+    return rejectValue(context, 'is not a date and time, such as 2027-02-01 18:30');
+  const date = parseDate(dateText, context);
+  if (date === z.NEVER) return z.NEVER;
+  const [year, month, day] = date.split('-').map(Number);
+  return new Date(new TZDate(year, month - 1, day, 0, 0, seconds, timeZone)).toISOString();
+}
+
+/** Parses a list of times into sorted, distinct "HH:mm" strings. */
+export const departuresSchema = z.string().transform(parseDepartures);
+
+/** Parses a date into "yyyy-MM-dd". */
+export const dateSchema = z.string().transform(parseDate);
+
+/** Parses a date and time into an ISO string. It is in `timeZone` unless it has a UTC offset. */
+export function createInstantSchema(timeZone) {
+  return z
+    .string()
+    .normalize('NFKC')
+    .transform((text, context) => parseInstant(text, timeZone, context));
+}

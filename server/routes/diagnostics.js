@@ -1,0 +1,28 @@
+import { DIAGNOSTIC_EVENTS, DIAGNOSTIC_PLATFORMS } from '@yau-lok/domain';
+import { Router } from 'express';
+import { z } from 'zod';
+
+import { countDiagnosticEvent } from '../db/diagnostics.js';
+
+function createEventSchema([name, fields]) {
+  return z.strictObject({
+    name: z.literal(name),
+    platform: z.enum(DIAGNOSTIC_PLATFORMS),
+    appVersion: z.string().regex(/^\d{1,3}\.\d{1,3}\.\d{1,3}$/, 'must be a version such as 1.0.0'),
+    ...Object.fromEntries(Object.entries(fields).map(([field, values]) => [field, z.enum(values)])),
+  });
+}
+
+const eventSchema = z.discriminatedUnion(
+  'name',
+  Object.entries(DIAGNOSTIC_EVENTS).map(createEventSchema)
+);
+
+export function createDiagnosticsRouter({ pool, getNowMs }) {
+  return Router().post('/diagnostics', async (request, response) => {
+    const { name, platform, appVersion, ...fields } = eventSchema.parse(request.body);
+    const detail = Object.values(fields).join(' ');
+    await countDiagnosticEvent(pool, { name, detail, platform, appVersion }, getNowMs());
+    response.sendStatus(204);
+  });
+}
