@@ -5,10 +5,12 @@ import { contentCommands } from './commands/content.js';
 import { summarizeDiagnosticsCommand } from './commands/diagnostics.js';
 import { importGtfsCommand } from './commands/importGtfs.js';
 import { migrateCommand } from './commands/migrate.js';
+import { vehicleCommands } from './commands/vehicles.js';
 
 const COMMANDS = [
   migrateCommand,
   importGtfsCommand,
+  ...vehicleCommands,
   ...contentCommands,
   summarizeDiagnosticsCommand,
 ];

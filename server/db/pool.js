@@ -27,6 +27,8 @@ export function createPool(
     // PostgreSQL enforces these two, so an unreachable client does not keep its locks.
     statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: queryTimeoutMs,
+    // A connection to a server that does not answer never finishes closing.
+    allowExitOnIdle: true,
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

@@ -24,20 +24,37 @@ export async function addVehicle(db, { vehicleId, routeId }) {
 
 /** Revokes a vehicle's token and deletes its position. Returns false for an unknown vehicle. */
 export async function revokeVehicle(db, vehicleId) {
-  const { rowCount } = await db.query(
-    `WITH revoked AS (UPDATE vehicles SET token_hash = NULL WHERE id = $1 RETURNING id),
-          deleted AS (DELETE FROM vehicle_states WHERE vehicle_id IN (SELECT id FROM revoked))
-     SELECT id FROM revoked`,
-    [vehicleId]
-  );
-  return rowCount > 0;
+  const { rowCount } = await db.query('UPDATE vehicles SET token_hash = NULL WHERE id = $1', [
+    vehicleId,
+  ]);
+  if (rowCount === 0) return false;
+  await db.query('DELETE FROM vehicle_states WHERE vehicle_id = $1', [vehicleId]);
+  return true;
 }
 
-/** Returns every registered vehicle. `tokenHash` is null for a revoked one. */
 export async function listVehicles(db) {
   const { rows } = await db.query(
-    `SELECT id, route_id AS "routeId", token_hash AS "tokenHash", last_report_at AS "lastReportAt"
+    `SELECT id, route_id AS "routeId", token_hash IS NULL AS "isRevoked",
+            last_report_at AS "lastReportAt"
      FROM vehicles ORDER BY id`
   );
   return rows;
+}
+
+export async function listTokenHashes(db) {
+  const { rows } = await db.query('SELECT token_hash FROM vehicles WHERE token_hash IS NOT NULL');
+  return rows.map((row) => row.token_hash);
+}
+
+/**
+ * Records that a token was used, which locks its vehicle until the transaction ends.
+ * Returns { vehicleId, routeId }, or null if no vehicle has that token.
+ */
+export async function recordTokenUse(client, tokenHash, nowMs) {
+  const { rows } = await client.query(
+    `UPDATE vehicles SET last_report_at = $2 WHERE token_hash = $1
+     RETURNING id AS "vehicleId", route_id AS "routeId"`,
+    [tokenHash, new Date(nowMs)]
+  );
+  return rows[0] ?? null;
 }

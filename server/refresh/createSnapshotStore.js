@@ -1,0 +1,41 @@
+import { buildSnapshot } from './buildSnapshot.js';
+import { createDatabaseReader } from './createDatabaseReader.js';
+import { coalesceCalls } from '../concurrency.js';
+import { describeFailure } from '../db/errors.js';
+
+/**
+ * Reads the first snapshot, and returns { getSnapshot, refresh }. `refresh` never rejects: after a
+ * failure, riders are served from the last successful read and `snapshot.isStale` is true.
+ */
+export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, logger }) {
+  const readDatabase = createDatabaseReader({ pools, getNowMs });
+  let storedData = await readDatabase();
+  let snapshot = { ...buildCurrentSnapshot(), isStale: false };
+
+  function buildCurrentSnapshot() {
+    return buildSnapshot({ storedData, tripUpdates: getTripUpdates(), nowMs: getNowMs() });
+  }
+
+  async function refresh() {
+    let failure = null;
+    try {
+      storedData = await readDatabase();
+    } catch (error) {
+      failure = error;
+    }
+
+    // This runs after a failed read too, so that scheduled times advance and vehicles age.
+    let nextSnapshot = snapshot;
+    try {
+      nextSnapshot = buildCurrentSnapshot();
+    } catch (error) {
+      failure = error;
+    }
+
+    if (failure && !snapshot.isStale) logger.error(describeFailure(failure), 'Refresh failed');
+    if (!failure && snapshot.isStale) logger.info('Refresh recovered');
+    snapshot = { ...nextSnapshot, isStale: failure !== null };
+  }
+
+  return { getSnapshot: () => snapshot, refresh: coalesceCalls(refresh) };
+}
