@@ -38,18 +38,21 @@ export function createKeyedQueue() {
  * Calls `runTask`, which must not reject, at each multiple of `intervalMs` on the system clock, so
  * that all server processes run it together. Runs never overlap. Returns an async stop function.
  */
-export function startPeriodicTask(runTask, intervalMs) {
+export function startPeriodicTask(runTask, intervalMs, { runsImmediately = false } = {}) {
   let timer;
   let currentRun;
 
-  function scheduleRun() {
-    const delayMs = intervalMs - (Date.now() % intervalMs);
-    timer = setTimeout(() => {
-      currentRun = runTask().then(scheduleRun);
-    }, delayMs);
+  function startRun() {
+    currentRun = runTask().then(scheduleRun);
   }
 
-  scheduleRun();
+  function scheduleRun() {
+    timer = setTimeout(startRun, intervalMs - (Date.now() % intervalMs));
+  }
+
+  if (runsImmediately) startRun();
+  else scheduleRun();
+
   return async function stopPeriodicTask() {
     await currentRun;
     clearTimeout(timer);
