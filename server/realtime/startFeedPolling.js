@@ -1,28 +1,11 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
 import { createFeedPoller } from './createFeedPoller.js';
+import { startPeriodicTask } from '../concurrency.js';
 import { indexBy, serializeKey } from '../import/collections.js';
 
 const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
 const TRIP_KEY_FIELDS = ['tripId', 'departureMs', 'isExtra'];
-
-// Polls fall on multiples of `intervalMs`, so that all server processes read the same version.
-function startPollLoop({ pollFeed }, intervalMs) {
-  let timer;
-  let pendingPoll;
-
-  function runPoll() {
-    pendingPoll = pollFeed().then(() => {
-      timer = setTimeout(runPoll, intervalMs - (Date.now() % intervalMs));
-    });
-  }
-
-  runPoll();
-  return async function stopPollLoop() {
-    await pendingPoll;
-    clearTimeout(timer);
-  };
-}
 
 /**
  * Polls each of `urls` in its own loop, so that a slow feed delays no other. Log entries identify a
@@ -32,7 +15,9 @@ export function startFeedPolling({ urls, logger, intervalMs = DEFAULT_INTERVAL_M
   const pollers = urls.map((url, feedIndex) =>
     createFeedPoller({ ...options, url, logger: logger.child({ feedIndex }) })
   );
-  const stopFunctions = pollers.map((poller) => startPollLoop(poller, intervalMs));
+  const stopFunctions = pollers.map((poller) =>
+    startPeriodicTask(poller.pollFeed, intervalMs, { runsImmediately: true })
+  );
 
   // A trip that is repeated, in one feed or in two, counts once.
   function getTripUpdates() {
@@ -41,7 +26,7 @@ export function startFeedPolling({ urls, logger, intervalMs = DEFAULT_INTERVAL_M
   }
 
   async function stop() {
-    await Promise.all(stopFunctions.map((stopPollLoop) => stopPollLoop()));
+    await Promise.all(stopFunctions.map((stopPolling) => stopPolling()));
   }
 
   return { getTripUpdates, stop };

@@ -1,0 +1,41 @@
+import { fileURLToPath } from 'node:url';
+
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const PREVIEW_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+// Without these, Expo CLI calls Expo's servers at start and fails when there is no network.
+const EXPO_OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Returns the processes of `npm run dev`, in the form that concurrently takes. */
+export function listCommands(config) {
+  const { databaseUrl, apiPort, metroPort, previewPort, lanAddress, phoneApiUrl } = config;
+  return [
+    {
+      name: 'api',
+      command: 'node server/index.js',
+      cwd: ROOT_DIRECTORY,
+      env: { DATABASE_URL: databaseUrl },
+    },
+    { name: 'simulator', command: 'node dev/simulator/index.js', cwd: ROOT_DIRECTORY },
+    {
+      name: 'metro',
+      command: `expo start --port ${metroPort}`,
+      cwd: ROOT_DIRECTORY,
+      env: {
+        ...EXPO_OFFLINE_ENV,
+        EXPO_PUBLIC_API_URL: phoneApiUrl,
+        REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+      },
+    },
+    {
+      name: 'preview',
+      command: `expo start --web --port ${previewPort}`,
+      cwd: PREVIEW_DIRECTORY,
+      env: {
+        ...EXPO_OFFLINE_ENV,
+        EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}`,
+        BROWSER: 'none',
+      },
+    },
+  ];
+}
