@@ -22,9 +22,10 @@ function SheetPanel({ title, titleRef, onClose, children }) {
       <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onClose} />
       <View style={[styles.panel, { backgroundColor: colors.background }]}>
         <View style={styles.header}>
-          <AppText ref={titleRef} role="heading" variant="title" style={styles.title}>
-            {title}
-          </AppText>
+          {/* Focus needs a native view, and the ref of Paper's Text is not one. */}
+          <View ref={titleRef} accessible role="heading" style={styles.title}>
+            <AppText variant="title">{title}</AppText>
+          </View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView
