@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 
 import { Tabs } from './Tabs';
+import { useScreenViewListeners } from '../diagnostics/useScreenViewListeners';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { ActiveTripScreen } from '../screens/ActiveTrip/ActiveTripScreen';
 import { BrowserScreen } from '../screens/Browser/BrowserScreen';
@@ -16,9 +17,12 @@ import { isReduceMotionOnAtom } from '../state/device';
 const Stack = createNativeStackNavigator();
 
 export function RootStack() {
+  const screenListeners = useScreenViewListeners();
   const animation = useAtomValue(isReduceMotionOnAtom) ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenListeners={screenListeners}
+      screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="StopSearch" component={StopSearchScreen} />
       <Stack.Screen name="StopDetail" component={StopDetailScreen} />

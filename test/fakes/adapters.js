@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 
 import { createObservable } from './observable.js';
 import { createFakeStorage, toStoredItems } from './storage.js';
+import { createFakeWebView } from './webView.js';
 
 export function createFakeAdapters({
   isOnline = true,
@@ -9,9 +10,11 @@ export function createFakeAdapters({
   storedValues = {},
 } = {}) {
   return {
+    appInfo: { platform: 'ios', version: '1.2.3' },
     connectivity: createObservable(isOnline),
     screenReader: { ...createObservable(isScreenReaderOn), announce: jest.fn(), focus: jest.fn() },
     speech: { speak: jest.fn(), stop: jest.fn() },
     storage: createFakeStorage(toStoredItems(storedValues)),
+    webView: createFakeWebView(),
   };
 }
