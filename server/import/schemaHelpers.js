@@ -23,10 +23,11 @@ export function createRangeCheck({ startColumn, endColumn, allowsEqual = false }
   });
 }
 
-/** Accepts one of the lower-case `values`, in any case. */
+/** Accepts one of the lower-case `values`, in any case and character width. */
 export function createEnumSchema(values) {
   return z
     .string()
+    .normalize('NFKC')
     .toLowerCase()
     .pipe(z.enum(values, `is not one of ${values.join(', ')}`));
 }

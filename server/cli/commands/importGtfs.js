@@ -11,14 +11,16 @@ async function importGtfs(path) {
   await withDatabase((pool) => withTransaction(pool, (client) => replaceNetwork(client, network)));
 
   const { routes, stops, timetables } = network;
+  const { schedules, startDate, endDate } = timetables;
+  const bandCount = schedules.flatMap((schedule) => schedule.headwayBands).length;
   console.log(
-    `Imported ${routes.length} routes, ${stops.length} stops and ${timetables.schedules.length} trips, ` +
-      `valid from ${timetables.startDate} to ${timetables.endDate}.`
+    `Imported ${routes.length} routes, ${stops.length} stops, ${schedules.length} trips and ` +
+      `${bandCount} headway bands, valid from ${startDate} to ${endDate}.`
   );
   const status = getTimetableStatus(timetables, Date.now());
   if (status !== 'valid') {
     console.warn(
-      `Warning: The calendar ${status === 'expired' ? 'ended' : 'ends'} on ${timetables.endDate}. ` +
+      `Warning: The calendar ${status === 'expired' ? 'ended' : 'ends'} on ${endDate}. ` +
         'Riders get no scheduled times after that date. Import a feed with a later end_date.'
     );
   }

@@ -1,39 +1,48 @@
-import { readSheet } from './readSheet.js';
+import { readFile } from 'node:fs/promises';
+
+import { unescapeCell } from './cellEscaping.js';
 import { assertNoProblems } from '../ImportError.js';
-import {
-  listDuplicateProblems,
-  listHeaderProblems,
-  quoteValue,
-  validateRow,
-} from '../validateRow.js';
+import { assertSizeLimit, getFileSizeBytes } from '../inputFiles.js';
+import { parseSheet } from '../parseSheet.js';
+import { listDuplicateProblems, quoteValue, validateRow } from '../validateRow.js';
+
+const MAX_FILE_MEGABYTES = 1;
+const MAX_ROW_COUNT = 10_000;
 
 /**
  * Returns the { rows, warnings } of the CSV file at `path`. Throws an ImportError that lists every
  * invalid row and column.
  */
 export async function readContentFile(path, format, keyColumns) {
-  const { schema, completeRow = (row) => row } = format;
-  const [header, ...sheetRows] = await readSheet(path, format);
+  const { schema, columnAliases, completeRow = (row) => row } = format;
+  const sizeBytes = await getFileSizeBytes(path);
+  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_FILE_MEGABYTES });
+  const bytes = await readFile(path);
+  const [header, ...sheetRows] = parseSheet(path, bytes, {
+    schema,
+    columnAliases,
+    maxRowCount: MAX_ROW_COUNT,
+  });
   if (!header) return { rows: [], warnings: [] };
-  assertNoProblems(listHeaderProblems(schema, header));
 
-  const results = sheetRows.map((row) => ({
-    ...validateRow(schema, header, row),
-    source: row.source,
+  return {
+    rows: validateRows({ schema, header, sheetRows, keyColumns }).map(completeRow),
+    warnings: header.cells
+      .filter((heading) => heading && !Object.hasOwn(schema.shape, heading))
+      .map((heading) => `Ignored the unknown column ${quoteValue(heading)}.`),
+  };
+}
+
+function validateRows({ schema, header, sheetRows, keyColumns }) {
+  const results = sheetRows.map(({ source, cells }) => ({
+    ...validateRow(schema, header, { source, cells: cells.map(unescapeCell) }),
+    source,
   }));
-  const validRows = results
-    .filter(({ values }) => values)
-    .map(({ values, source }) => ({ ...values, source }));
+  const validRows = results.flatMap(({ values, source }) => (values ? { ...values, source } : []));
   const problems = [
     ...results.flatMap((result) => result.problems),
     ...listDuplicateProblems(validRows, keyColumns),
   ];
   assertNoProblems(problems.sort((first, second) => first.rowNumber - second.rowNumber));
-
-  return {
-    rows: results.map(({ values }, rowIndex) => completeRow(values, rowIndex)),
-    warnings: header.cells
-      .filter((heading) => heading && !Object.hasOwn(schema.shape, heading))
-      .map((heading) => `Ignored the unknown column ${quoteValue(heading)}.`),
-  };
+  return results.map((result) => result.values);
 }

@@ -1,8 +1,10 @@
-import { createRouteLine } from '@yau-lok/domain';
+import { createRouteLine, getDistanceMeters, getPositionAlongLine } from '@yau-lok/domain';
 
 import { interpolateLinearly } from './interpolate.js';
 import { locateStops } from './locateStops.js';
+import { assertNoProblems, createProblem } from '../ImportError.js';
 
+const MAX_STOP_OFFSET_METERS = 500;
 // The penalty per metre between a stop's candidate progress and its expected progress. Both are
 // small, so that they choose between passes of the line and never pull a stop away from its kerb.
 const DISTANCE_HINT_WEIGHT = 0.25;
@@ -10,10 +12,7 @@ const TIME_HINT_WEIGHT = 0.01;
 
 /** Returns a trip's { shape, stopProgressMeters }. Without a shape, straight lines join its stops. */
 export function buildGeometry(trip) {
-  const positions = trip.stopTimes.map(({ platform }) => ({
-    lat: platform.stop_lat,
-    lon: platform.stop_lon,
-  }));
+  const positions = trip.stopTimes.map(getPlatformPosition);
   const hasShape = trip.shapePoints.length > 0;
   const shape = hasShape
     ? trip.shapePoints.map((point) => [point.shape_pt_lat, point.shape_pt_lon])
@@ -22,8 +21,24 @@ export function buildGeometry(trip) {
   const progressMeters = hasShape
     ? locateStops(line, positions, createPenaltyFunction(trip, line))
     : listPointProgressMeters(line);
+  assertNoProblems(listOffsetProblems(trip, line, progressMeters));
   // Rounding down keeps the last stop within the line's length.
   return { shape, stopProgressMeters: progressMeters.map(Math.floor) };
+}
+
+function getPlatformPosition({ platform }) {
+  return { lat: platform.stop_lat, lon: platform.stop_lon };
+}
+
+// A reversed shape or a mistyped coordinate would otherwise give wrong estimates with no error.
+function listOffsetProblems(trip, line, progressMeters) {
+  return trip.stopTimes.flatMap((stopTime, stopIndex) => {
+    const linePosition = getPositionAlongLine(line, progressMeters[stopIndex]);
+    const offsetMeters = Math.round(getDistanceMeters(getPlatformPosition(stopTime), linePosition));
+    if (offsetMeters <= MAX_STOP_OFFSET_METERS) return [];
+    const cause = `is ${offsetMeters} m from shape ${trip.shape_id} at this point of the trip. Check the stop's position and the shape's direction.`;
+    return createProblem(stopTime, 'stop_id', cause);
+  });
 }
 
 function listPointProgressMeters({ segments, lengthMeters }) {

@@ -42,7 +42,7 @@ function groupByFrequency(trips, listKeyValues) {
   );
 }
 
-function countDepartures(trips) {
+export function countDepartures(trips) {
   const fixedTripCount = trips.filter((trip) => trip.frequencies.length === 0).length;
   return trips
     .flatMap((trip) => trip.frequencies)

@@ -5,6 +5,7 @@ import { createEnumSchema, rejectValue } from '../schemaHelpers.js';
 const MAX_INTEGER = 2 ** 31 - 1;
 // Arrivals look back one service date, so a trip must end before 48:00:00.
 const TIME_PATTERN = /^([0-3]?\d|4[0-7]):[0-5]\d(:[0-5]\d)?$/;
+const DATE_MESSAGE = 'is not a date in the format YYYYMMDD';
 
 function parseSeconds(time) {
   const [hours, minutes, seconds = 0] = time.split(':').map(Number);
@@ -72,5 +73,5 @@ export const fields = {
   date: z
     .string()
     .transform((value) => value.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'))
-    .pipe(z.iso.date('is not a date in the format YYYYMMDD')),
+    .pipe(z.iso.date({ error: DATE_MESSAGE, abort: true }).regex(/^[1-9]/, DATE_MESSAGE)),
 };

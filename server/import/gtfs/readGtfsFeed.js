@@ -7,6 +7,7 @@ import { joinTrips } from './joinTrips.js';
 import { listUtcOffsets } from './listUtcOffsets.js';
 import { readTables } from './readTables.js';
 import { createTranslationLookup } from './translations.js';
+import { validateTripLimits } from './validateTripLimits.js';
 import { validateTripTimes } from './validateTripTimes.js';
 import { assertNoProblems, createProblem } from '../ImportError.js';
 
@@ -17,6 +18,7 @@ import { assertNoProblems, createProblem } from '../ImportError.js';
 export async function readGtfsFeed(path) {
   const tables = await readTables(path);
   const trips = joinTrips(tables);
+  validateTripLimits(trips);
   trips.forEach(validateTripTimes);
 
   const getTranslations = createTranslationLookup(tables.translations);

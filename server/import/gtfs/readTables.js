@@ -1,13 +1,8 @@
 import { readFeedFiles } from './readFeedFiles.js';
 import { TABLE_DEFINITIONS } from './tableDefinitions.js';
 import { assertNoProblems, createProblem } from '../ImportError.js';
-import { parseCsv } from '../parseCsv.js';
-import {
-  listDuplicateProblems,
-  listHeaderProblems,
-  quoteValue,
-  validateRow,
-} from '../validateRow.js';
+import { parseSheet } from '../parseSheet.js';
+import { listDuplicateProblems, quoteValue, validateRow } from '../validateRow.js';
 
 const MAX_ROW_COUNT = 500_000;
 // One wrong column can fail every row of stop_times.txt.
@@ -33,12 +28,11 @@ export async function readTables(path) {
 
 function parseTable(tableName, bytes) {
   if (!bytes) return [];
-  const [header, ...rows] = parseCsv(getFileName(tableName), bytes, { maxRowCount: MAX_ROW_COUNT });
-  if (!header) return [];
-  header.cells = header.cells.map((column) => column.toLowerCase());
-
   const { schema } = TABLE_DEFINITIONS[tableName];
-  assertNoProblems(listHeaderProblems(schema, header));
+  const [header, ...rows] = parseSheet(getFileName(tableName), bytes, {
+    schema,
+    maxRowCount: MAX_ROW_COUNT,
+  });
   const parsedRows = [];
   const tableProblems = [];
   for (const row of rows) {
