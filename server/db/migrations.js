@@ -1,4 +1,3 @@
-import { runner } from 'node-pg-migrate';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -10,6 +9,8 @@ const MIGRATIONS_TABLE = 'migrations';
 
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function applyMigrations(pool) {
+  // Loading this takes about 0.2 s, which the server and the other commands need not spend.
+  const { runner } = await import('node-pg-migrate');
   const client = await pool.connect();
   try {
     const migrations = await runner({

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 // A snapshot's values are never mutated, so each is encoded once and freed with its snapshot.
 const encodingsByValue = new WeakMap();
@@ -7,9 +7,10 @@ const encodingsByValue = new WeakMap();
 function getEncodings(value) {
   if (!encodingsByValue.has(value)) {
     const json = Buffer.from(JSON.stringify(value));
+    const gzip = gzipSync(json, { level: constants.Z_BEST_COMPRESSION });
     // The ETag is weak because both encodings share it.
     const etag = `W/"${hash('sha1', json, 'base64url')}"`;
-    encodingsByValue.set(value, { json, gzip: gzipSync(json), etag });
+    encodingsByValue.set(value, { json, gzip, etag });
   }
   return encodingsByValue.get(value);
 }

@@ -9,6 +9,8 @@ export async function createTestDatabase({ isMigrated = true } = {}) {
   const name = `yau_lok_test_${randomBytes(8).toString('hex')}`;
   const url = await createDatabase(name);
   const pool = createPool(url);
+  // Tests never crash PostgreSQL, so a commit need not wait for a busy disk.
+  await pool.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
   if (isMigrated) await applyMigrations(pool);
 
   async function drop() {

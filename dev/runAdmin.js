@@ -1,0 +1,14 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const ADMIN_PATH = fileURLToPath(new URL('../server/cli/admin.js', import.meta.url));
+
+/** Runs an admin command in its own process, and resolves to { exitCode, stdout, stderr }. */
+export function runAdmin(databaseUrl, ...args) {
+  const env = { ...process.env, DATABASE_URL: databaseUrl };
+  return new Promise((resolve) => {
+    const child = execFile(process.execPath, [ADMIN_PATH, ...args], { env }, (_, stdout, stderr) =>
+      resolve({ exitCode: child.exitCode, stdout, stderr })
+    );
+  });
+}
