@@ -3,6 +3,7 @@ import { createStore } from 'jotai';
 
 import { createI18n } from './locales/i18n';
 import { resolveLanguage } from './locales/languages';
+import { createReminderService } from './reminders/createReminderService';
 import { settingsAtom } from './state/settings';
 import { storageAtom } from './state/storedAtom';
 import { loadStoredAtoms } from './state/storedAtoms';
@@ -12,9 +13,10 @@ const runtimesByAdapters = new WeakMap();
 async function createRuntime(adapters) {
   const store = createStore();
   store.set(storageAtom, adapters.storage);
-  await loadStoredAtoms(store);
+  const isStorageLoaded = (await loadStoredAtoms(store)).every(Boolean);
   const i18n = await createI18n(resolveLanguage(store.get(settingsAtom).language, getLocales()));
-  return { adapters, store, i18n };
+  const reminders = createReminderService({ adapters, store, i18n, isStorageLoaded });
+  return { adapters, store, i18n, reminders };
 }
 
 /**

@@ -5,6 +5,7 @@ import axios from 'axios';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '../../App.js';
+import { registerLocationTask } from '../../src/reminders/registerLocationTask.js';
 import { createFakeAdapters } from '../fakes/adapters.js';
 import { createFakeServer } from '../fakes/server.js';
 import { NOW_MS } from '../fixtures/time.js';
@@ -61,6 +62,7 @@ export async function renderApp({ path = '', nowMs = NOW_MS, ...options } = {}) 
   const server = createFakeServer(options);
   axios.defaults.adapter = server.handleRequest;
   fakeOperatingSystem(`yaulok://${path}`);
+  registerLocationTask(adapters);
   render(<App adapters={adapters} apiUrl="https://api.test" />);
   await flushUpdates();
   return { adapters, server };

@@ -1,5 +1,7 @@
 import { jest } from '@jest/globals';
 
+import { createFakeLocation } from './location.js';
+import { createFakeNotifications } from './notifications.js';
 import { createObservable } from './observable.js';
 import { createFakeStorage, toStoredItems } from './storage.js';
 import { createFakeWebView } from './webView.js';
@@ -8,13 +10,18 @@ export function createFakeAdapters({
   isOnline = true,
   isScreenReaderOn = false,
   storedValues = {},
+  ...options
 } = {}) {
   return {
     appInfo: { platform: 'ios', version: '1.2.3' },
     connectivity: createObservable(isOnline),
+    haptics: { vibrate: jest.fn() },
+    location: createFakeLocation(options),
+    notifications: createFakeNotifications(options),
     screenReader: { ...createObservable(isScreenReaderOn), announce: jest.fn(), focus: jest.fn() },
-    speech: { speak: jest.fn(), stop: jest.fn() },
+    speech: { hasVoice: jest.fn(async () => true), speak: jest.fn(), stop: jest.fn() },
     storage: createFakeStorage(toStoredItems(storedValues)),
+    systemSettings: { openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
     webView: createFakeWebView(),
   };
 }

@@ -1,0 +1,5 @@
+export const haptics = {
+  async vibrate() {
+    console.info('Vibration');
+  },
+};

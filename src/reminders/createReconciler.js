@@ -1,0 +1,50 @@
+import { applyTransition } from './applyTransition';
+import { expireTrips } from './expireTrips';
+import { reconcileNotifications } from './reconcileNotifications';
+import { reconcileTracking } from './reconcileTracking';
+import { prunePastReminders } from './transitions';
+import { getNowMs } from '../state/clock';
+import { networkAtom } from '../state/network';
+
+/** Serialises all changes to the reminders, and keeps the device in step with them. */
+export function createReconciler(context) {
+  const { store } = context;
+  let queue = Promise.resolve();
+
+  function enqueueTask(task) {
+    const result = queue.then(task);
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  // Never rejects. The next reconciliation finds the same difference and retries what failed.
+  async function reconcileState(isForced = false) {
+    await applyTransition(store, (state) =>
+      prunePastReminders(expireTrips(state, store.get(networkAtom), getNowMs(store)))
+    );
+    await Promise.allSettled([
+      reconcileNotifications(context, isForced),
+      reconcileTracking(context, isForced),
+    ]);
+  }
+
+  return {
+    /**
+     * `isForced` also repeats the requests that the system lists as active. Android keeps listing
+     * alarms and location tasks after a force stop has removed them, and an alarm becomes exact
+     * only when it is scheduled again after the rider allows exact alarms.
+     */
+    reconcile: ({ isForced } = {}) => enqueueTask(() => reconcileState(isForced)),
+
+    /** Runs `task` alone on current state, then reconciles the device with what it changed. */
+    runExclusive: (task) =>
+      enqueueTask(async () => {
+        await reconcileState();
+        try {
+          return await task();
+        } finally {
+          await reconcileState();
+        }
+      }),
+  };
+}

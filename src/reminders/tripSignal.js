@@ -1,0 +1,25 @@
+import { SECOND_MS } from '@yau-lok/domain';
+
+// A fix is { lat, lon, timeMs, accuracyMeters, heading, speedMetersPerSecond }. The last three are
+// null when unknown.
+
+const MAX_FIX_AGE_MS = 20 * SECOND_MS;
+const MAX_ACCURACY_METERS = 100;
+
+/** Drops old and inaccurate fixes. Returns the rest in time order, on the corrected clock. */
+export function selectUsableFixes(fixes, { nowMs, deviceNowMs }) {
+  // Android can stamp a fix with satellite time, which is right even if the device's clock is not.
+  const getAgeMs = ({ timeMs }) =>
+    Math.min(Math.abs(deviceNowMs - timeMs), Math.abs(nowMs - timeMs));
+  return fixes
+    .filter((fix) => (fix.accuracyMeters ?? Infinity) <= MAX_ACCURACY_METERS)
+    .filter((fix) => getAgeMs(fix) <= MAX_FIX_AGE_MS)
+    .map((fix) => ({ ...fix, timeMs: nowMs - getAgeMs(fix) }))
+    .sort((first, second) => first.timeMs - second.timeMs);
+}
+
+/** Returns "locating", "good", "weak", "offRoute" or "unavailable". */
+export function getTripSignal({ signal, startedAt, lastFixAt }, nowMs) {
+  if (signal === 'unavailable') return signal;
+  return nowMs - Date.parse(lastFixAt ?? startedAt) > MAX_FIX_AGE_MS ? 'weak' : signal;
+}
