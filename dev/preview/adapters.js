@@ -4,6 +4,7 @@ import { appInfo } from './appInfo.js';
 import { connectivity } from './connectivity.js';
 import { haptics } from './haptics.js';
 import { location } from './location.js';
+import { map } from './map/index.js';
 import { notifications } from './notifications.js';
 import { screenReader } from './screenReader.js';
 import { speech } from './speech.js';
@@ -15,6 +16,7 @@ export const previewAdapters = {
   connectivity,
   haptics,
   location,
+  map,
   notifications,
   screenReader,
   speech,

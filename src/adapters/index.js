@@ -4,6 +4,7 @@ import { appInfo } from './appInfo';
 import { connectivity } from './connectivity';
 import { haptics } from './haptics';
 import { location } from './location';
+import { map } from './map';
 import { notifications } from './notifications';
 import { screenReader } from './screenReader';
 import { speech } from './speech';
@@ -15,6 +16,7 @@ export const deviceAdapters = {
   connectivity,
   haptics,
   location,
+  map,
   notifications,
   screenReader,
   speech,

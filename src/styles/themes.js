@@ -34,6 +34,7 @@ const LIGHT_PALETTE = {
   star: '#C98700',
   mapLand: '#E1EAD9',
   mapRoad: '#FFFFFF',
+  mapWater: '#C9DFE8',
 };
 
 const DARK_PALETTE = {
@@ -57,6 +58,7 @@ const DARK_PALETTE = {
   star: '#F5C542',
   mapLand: '#1B2420',
   mapRoad: '#33413A',
+  mapWater: '#0E171B',
 };
 
 function createTheme(paperTheme, palette) {

@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 
 import { createFakeLocation } from './location.js';
+import { createFakeMap } from './map.js';
 import { createFakeNotifications } from './notifications.js';
 import { createObservable } from './observable.js';
 import { createFakeStorage, toStoredItems } from './storage.js';
@@ -17,6 +18,7 @@ export function createFakeAdapters({
     connectivity: createObservable(isOnline),
     haptics: { vibrate: jest.fn() },
     location: createFakeLocation(options),
+    map: createFakeMap(options),
     notifications: createFakeNotifications(options),
     screenReader: { ...createObservable(isScreenReaderOn), announce: jest.fn(), focus: jest.fn() },
     speech: { hasVoice: jest.fn(async () => true), speak: jest.fn(), stop: jest.fn() },

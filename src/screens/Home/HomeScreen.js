@@ -1,17 +1,49 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useAtomValue } from 'jotai';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
 import { FavouritesPanel } from './FavouritesPanel';
+import { HomeMap, useHomeRegion } from './HomeMap';
 import { SearchBar } from './SearchBar';
+import { MapScreen } from '../../components/Map/MapScreen';
 import { RouteChips } from '../../components/RouteChips';
+import { isScreenReaderOnAtom } from '../../state/device';
+import { MAP_OVERLAY_SHADOW, RADIUS } from '../../styles/tokens';
 
-export function HomeScreen() {
-  const navigation = useNavigation();
+const MAP_HEIGHT_RATIO = 0.33;
+// A shorter window cannot show both the map and a whole favourite.
+const MIN_WINDOW_HEIGHT_WITH_MAP = 640;
+
+export function HomeScreen({ navigation }) {
+  const { colors } = useTheme();
+  const region = useHomeRegion();
+  const isScreenReaderOn = useAtomValue(isScreenReaderOnAtom);
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_MAP;
   return (
-    <View style={{ flex: 1 }}>
-      <SearchBar />
-      <RouteChips onSelect={(routeId) => navigation.navigate('RouteMap', { routeId })} />
-      <FavouritesPanel />
-    </View>
+    <MapScreen
+      header={
+        <>
+          <SearchBar />
+          <RouteChips onSelect={(routeId) => navigation.navigate('RouteMap', { routeId })} />
+        </>
+      }
+      region={region}
+      mapContent={<HomeMap />}
+      mapHeightRatio={MAP_HEIGHT_RATIO}
+      isPanelExpanded={isScreenReaderOn || isWindowShort}>
+      <View style={[styles.panel, { backgroundColor: colors.background }]}>
+        <FavouritesPanel />
+      </View>
+    </MapScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    boxShadow: MAP_OVERLAY_SHADOW,
+    overflow: 'hidden',
+  },
+});
