@@ -1,0 +1,25 @@
+export function isNetworkWide(alert) {
+  return alert.routeIds.length === 0;
+}
+
+function isCurrent({ startsAt, endsAt }, nowMs) {
+  return Date.parse(startsAt) <= nowMs && nowMs < Date.parse(endsAt);
+}
+
+function affectsRoutes(alert, routeIds) {
+  return isNetworkWide(alert) || alert.routeIds.some((routeId) => routeIds.includes(routeId));
+}
+
+/**
+ * Returns the alerts in effect at `nowMs`: network-wide ones first, then the newest. With
+ * `routeIds`, leaves out the alerts that name only other routes.
+ */
+export function listCurrentAlerts({ alerts, routeIds, nowMs }) {
+  return alerts
+    .filter((alert) => isCurrent(alert, nowMs) && (!routeIds || affectsRoutes(alert, routeIds)))
+    .sort(
+      (first, second) =>
+        Number(isNetworkWide(second)) - Number(isNetworkWide(first)) ||
+        Date.parse(second.startsAt) - Date.parse(first.startsAt)
+    );
+}

@@ -1,0 +1,10 @@
+import { getCampusDate } from '@yau-lok/domain';
+
+import { useClockValue } from '../../hooks/useClockValue';
+import { useNetwork } from '../../hooks/useNetwork';
+
+/** Returns the campus date, as "yyyy-MM-dd". */
+export function useToday() {
+  const { timetables } = useNetwork();
+  return useClockValue((nowMs) => getCampusDate(timetables, nowMs));
+}
