@@ -1,4 +1,4 @@
-import { DAY_TYPES } from '@yau-lok/domain';
+import { DAY_TYPES, SHUTTLE_KINDS } from '@yau-lok/domain';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -10,7 +10,7 @@ function createFilterSchema(values) {
 }
 
 const shuttleQuerySchema = z.object({
-  kind: createFilterSchema(['campus', 'staff']),
+  kind: createFilterSchema(SHUTTLE_KINDS),
   dayType: createFilterSchema(DAY_TYPES),
 });
 

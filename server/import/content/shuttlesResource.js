@@ -1,4 +1,4 @@
-import { DAY_TYPES } from '@yau-lok/domain';
+import { DAY_TYPES, SHUTTLE_KINDS } from '@yau-lok/domain';
 import { z } from 'zod';
 
 import { lineSchema } from './textSchemas.js';
@@ -10,7 +10,7 @@ const EARLIEST_MORNING_DEPARTURE = '04:00';
 
 const schema = z
   .object({
-    kind: createEnumSchema(['campus', 'staff']),
+    kind: createEnumSchema(SHUTTLE_KINDS),
     name: lineSchema,
     origin: lineSchema,
     dayType: createEnumSchema(DAY_TYPES),

@@ -1,0 +1,1 @@
+export const SHUTTLE_KINDS = ['campus', 'staff'];
