@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRuntime } from '../../hooks/useRuntime';
+import { RADIUS, SPACING } from '../../styles/tokens';
+
+function CallOut() {
+  const { t } = useTranslation();
+  const { reminders } = useRuntime();
+  const [speechStatus, setSpeechStatus] = useState(null);
+  const errorMessage = speechStatus === 'noVoice' ? t('trip.noCantoneseVoice') : null;
+  useAnnouncement(errorMessage);
+
+  async function speakCallOut() {
+    const { status } = await reminders.speakCallOut();
+    setSpeechStatus(status);
+  }
+
+  return (
+    <>
+      <AppText color="onSurfaceVariant" isCentered>
+        {t('trip.callOut')}
+      </AppText>
+      <AppText accessibilityLanguage="zh-HK" variant="display" isCentered style={styles.phrase}>
+        {t('notifications.callOutPhrase')}
+      </AppText>
+      <AppText variant="headline" weight="regular" color="onSurfaceVariant" isCentered>
+        {t('trip.callOutPronunciation')}
+      </AppText>
+      <Button
+        label={t('trip.sayIt')}
+        icon="volume-high"
+        variant="tonal"
+        isCompact
+        style={styles.button}
+        onPress={speakCallOut}
+      />
+      {errorMessage && (
+        <AppText variant="footnote" color="error" isCentered>
+          {errorMessage}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function BellInstruction() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconTile icon="gesture-tap-button" tone="error" />
+      <AppText variant="figure" isCentered>
+        {t('trip.pressBell')}
+      </AppText>
+      <AppText color="onSurfaceVariant" isCentered>
+        {t('trip.pressBellDescription')}
+      </AppText>
+    </>
+  );
+}
+
+/** Says how to ask the driver of a "minibus" or a "bus" to stop. */
+export function StopRequestCard({ mode }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      {mode === 'minibus' ? <CallOut /> : <BellInstruction />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xl,
+    borderRadius: RADIUS.panel,
+  },
+  // The largest size at which the phrase fits on one line of a 320 pt screen.
+  phrase: { fontSize: 42, lineHeight: 56 },
+  button: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StopRequestCard } from './StopRequestCard';
+import { TripHeader } from './TripHeader';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRuntime } from '../../hooks/useRuntime';
+import { joinPhrases } from '../../locales/languages';
+import { settingsAtom } from '../../state/settings';
+import { COMPACT_WINDOW_WIDTH, SPACING } from '../../styles/tokens';
+
+const ICONS_BY_KIND = {
+  getReady: 'bell-ring',
+  arriving: 'map-marker-check',
+  passed: 'map-marker-alert',
+};
+
+/** `alert` is the result of useTripAlert. */
+export function TripAlert({ alert: { kind, title, body, route, direction } }) {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
+  const { reminders } = useRuntime();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  // With voice on, the alert was already spoken when it was given.
+  useAnnouncement(useAtomValue(settingsAtom).voiceOn ? null : joinPhrases(i18n, [title, body]));
+
+  function dismissAlert() {
+    const hasTripEnded = kind !== 'getReady';
+    if (hasTripEnded) navigation.goBack();
+    reminders.dismissAlert();
+  }
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.alert }]}>
+      <TripHeader route={route} direction={direction} color={colors.onAlert} />
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View role="alert" style={styles.message}>
+          {!isCompact && <Icon name={ICONS_BY_KIND[kind]} size={80} color="onAlert" />}
+          <AppText role="heading" variant="largeTitle" color="onAlert" isCentered>
+            {title}
+          </AppText>
+          <AppText variant="headline" weight="regular" color="onAlert" isCentered>
+            {body}
+          </AppText>
+        </View>
+        <StopRequestCard mode={route.mode} />
+      </ScrollView>
+      <Button
+        label={t('common.done')}
+        variant="alert"
+        style={[styles.button, { marginBottom: Math.max(insets.bottom, SPACING.md) }]}
+        onPress={dismissAlert}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl, padding: SPACING.lg },
+  message: { alignItems: 'center', gap: SPACING.md },
+  button: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
+});

@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { CancelTripButton } from './CancelTripButton';
+import { TripHeader } from './TripHeader';
+import { TripSignalBanner } from './TripSignalBanner';
+import { TripSummary } from './TripSummary';
+import { TripTimeline } from './TripTimeline';
+import { VoiceToggle } from './VoiceToggle';
+import { getStopVisit } from '../../arrivals/stopVisits';
+import { ScreenFooter } from '../../components/ScreenFooter';
+import { useLocalize } from '../../hooks/useLocalize';
+import { useNetwork } from '../../hooks/useNetwork';
+
+/** `progress` is the value of tripProgressAtom. */
+export function TripProgress({ progress }) {
+  const { colors } = useTheme();
+  const localize = useLocalize();
+  const { route, stop } = getStopVisit(useNetwork(), progress.direction, progress.alightIndex);
+  const alightStopName = localize(stop, 'name');
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.surface }]}>
+      <TripHeader
+        route={route}
+        direction={progress.direction}
+        color={route.textColor}
+        backgroundColor={route.color}
+        action={<VoiceToggle color={route.textColor} />}
+      />
+      {/* A bounce would open a gap between the header and the summary. */}
+      <ScrollView bounces={false} tabIndex={0}>
+        <TripSummary route={route} alightStopName={alightStopName} progress={progress} />
+        <TripSignalBanner />
+        <TripTimeline progress={progress} />
+      </ScrollView>
+      <ScreenFooter>
+        <CancelTripButton reminderId={progress.reminder.id} alightStopName={alightStopName} />
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import Color from 'color';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { getDistanceParts } from '../../reminders/reminderText';
+import { RADIUS, SPACING } from '../../styles/tokens';
+
+const TRACK_OPACITY = 0.3;
+const TRACK_HEIGHT = 8;
+
+function Figure({ value, unit, caption, label, color }) {
+  return (
+    <View accessible aria-label={label}>
+      <AppText variant="display" color={color} isTabular>
+        {value}
+        {unit && (
+          <AppText isInline color={color}>
+            {' '}
+            {unit}
+          </AppText>
+        )}
+      </AppText>
+      <AppText color={color}>{caption}</AppText>
+    </View>
+  );
+}
+
+function ProgressTrack({ fraction, color }) {
+  const { t } = useTranslation();
+  const percentage = Math.round(100 * fraction);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('trip.progress')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.track, { backgroundColor: Color(color).alpha(TRACK_OPACITY).string() }]}>
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+export function TripSummary({ route, alightStopName, progress }) {
+  const { t } = useTranslation();
+  const color = route.textColor;
+  const count = progress.remainingStopCount;
+  const distance = getDistanceParts(progress.remainingMeters);
+  return (
+    <View style={[styles.summary, { backgroundColor: route.color }]}>
+      <View accessible aria-label={t('reminders.getOffAt', { stop: alightStopName })}>
+        <AppText color={color}>{t('trip.getOffAt')}</AppText>
+        <AppText variant="largeTitle" color={color}>
+          {alightStopName}
+        </AppText>
+      </View>
+      <View style={styles.figures}>
+        <Figure
+          value={count}
+          caption={t('trip.stopsToGo', { count })}
+          label={t('trip.remainingStops', { count })}
+          color={color}
+        />
+        <Figure
+          value={distance.value}
+          unit={t(`trip.units.${distance.unit}`)}
+          caption={t('trip.toYourStop')}
+          label={t(`trip.spokenDistance.${distance.unit}`, { value: distance.value })}
+          color={color}
+        />
+      </View>
+      <ProgressTrack fraction={progress.completedFraction} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: SPACING.lg,
+    paddingHorizontal: 20,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 40 },
+  track: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
+  fill: { flex: 1, minWidth: TRACK_HEIGHT, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { listNearestVisits } from './reminderForm';
+import { describeDirection, describeRoute } from '../../arrivals/arrivalText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { RadioRow } from '../../components/RadioRow';
+import { RouteBadge } from '../../components/RouteBadge';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Sheet } from '../../components/Sheet';
+import { useLocalize } from '../../hooks/useLocalize';
+import { useNetwork } from '../../hooks/useNetwork';
+import { joinPhrases } from '../../locales/languages';
+
+function RouteOptions({ heading, visits, selectedDirectionId, onSelect }) {
+  const { i18n } = useTranslation();
+  if (visits.length === 0) return null;
+  return (
+    <>
+      <SectionHeading>{heading}</SectionHeading>
+      <Card role="radiogroup" aria-label={heading}>
+        {visits.map((visit) => {
+          const title = describeDirection(i18n, visit.direction);
+          const isSelected = visit.direction.id === selectedDirectionId;
+          return (
+            <RadioRow
+              key={visit.key}
+              aria-label={joinPhrases(i18n, [describeRoute(i18n, visit.route), title])}
+              leading={<RouteBadge route={visit.route} />}
+              title={title}
+              trailing={isSelected && <Icon name="check" color="primary" />}
+              isSelected={isSelected}
+              onPress={() => onSelect(visit)}
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+}
+
+/** A direction that does not call at the stop of `boardVisit` is boarded at its nearest stop. */
+export function RoutePicker({ boardVisit: { direction, stop }, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const visits = listNearestVisits(useNetwork(), stop);
+  return (
+    <Sheet title={t('reminderSetup.chooseRoute')} onClose={onClose}>
+      <RouteOptions
+        heading={t('reminderSetup.fromStop', { stop: localize(stop, 'name') })}
+        visits={visits.filter((visit) => visit.stop.id === stop.id)}
+        selectedDirectionId={direction.id}
+        onSelect={onSelect}
+      />
+      <RouteOptions
+        heading={t('reminderSetup.otherRoutes')}
+        visits={visits.filter((visit) => visit.stop.id !== stop.id)}
+        selectedDirectionId={direction.id}
+        onSelect={onSelect}
+      />
+    </Sheet>
+  );
+}
