@@ -3,6 +3,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { downloadFeed } from './downloadFeed.js';
 import { MAX_DATA_AGE_MS } from './freshness.js';
 import { parseFeed } from './parseFeed.js';
+import { describeFailure } from '../db/errors.js';
 
 const DEFAULT_TIMEOUT_MS = 5 * SECOND_MS;
 const EMPTY_FEED = { reports: [], tripUpdates: [], receivedAtMs: -Infinity };
@@ -40,8 +41,8 @@ export function createFeedPoller({
     await refreshFeed();
     try {
       for (const report of feed.reports) await ingestReport(report);
-    } catch ({ message: reason }) {
-      logger.warn({ reason }, 'GTFS-Realtime vehicle positions were not stored');
+    } catch (error) {
+      logger.warn(describeFailure(error), 'GTFS-Realtime vehicle positions were not stored');
     }
   }
 

@@ -1,31 +1,61 @@
 import {
   computeScheduledArrivals,
   getScheduledTimeMs,
+  isArrivalTimeVisible,
+  MAX_LISTED_ARRIVALS,
   SECOND_MS,
   selectNextArrivals,
 } from '@yau-lok/domain';
 
 import { assignNominalTrips } from './assignNominalTrips.js';
+import { formatInstant } from './formatInstant.js';
+import { listVehicleTrips } from './listVehicleTrips.js';
 import { mergeTripUpdates } from './mergeTripUpdates.js';
 import { getScheduledTrips, getStopOffsetsSeconds } from '../forecast/schedule.js';
 import { groupBy } from '../import/collections.js';
 
-function toEstimatedArrival({ trip, stopIndex, estimatedAtMs }, direction, fetchedAt) {
-  return {
-    routeId: direction.routeId,
-    directionId: direction.id,
-    stopId: direction.stopIds[stopIndex],
+function listStopTimes({ vehicleId, nominalTrip, estimates }) {
+  return estimates.map(({ stopIndex, estimatedAtMs }) => ({
+    vehicleId,
+    nominalTrip,
     stopIndex,
-    scheduledAt: new Date(getScheduledTimeMs(trip.nominalTrip, stopIndex)).toISOString(),
-    estimatedAt: new Date(estimatedAtMs).toISOString(),
-    vehicleId: trip.vehicleId,
-    isLastTrip: trip.nominalTrip.isLastTrip,
-    fetchedAt,
-  };
+    estimatedAtMs,
+  }));
 }
 
-/** Returns the next Arrival records at every stop of `direction`, from live trips and timetable. */
-export function buildArrivals({ networkIndex, direction, vehicleTrips, tripUpdates, nowMs }) {
+function computeEstimatedArrivals({ stopTimes, direction, stopIndex, nowMs }) {
+  const fetchedAt = new Date(nowMs).toISOString();
+  return stopTimes
+    .filter(
+      ({ estimatedAtMs }) => estimatedAtMs !== null && isArrivalTimeVisible(estimatedAtMs, nowMs)
+    )
+    .sort((first, second) => first.estimatedAtMs - second.estimatedAtMs)
+    .slice(0, MAX_LISTED_ARRIVALS)
+    .map(({ vehicleId, nominalTrip, estimatedAtMs }) => ({
+      routeId: direction.routeId,
+      directionId: direction.id,
+      stopId: direction.stopIds[stopIndex],
+      stopIndex,
+      scheduledAt: formatInstant(getScheduledTimeMs(nominalTrip, stopIndex)),
+      estimatedAt: formatInstant(estimatedAtMs),
+      vehicleId,
+      isLastTrip: nominalTrip.isLastTrip,
+      fetchedAt,
+    }));
+}
+
+// Three service dates hold up to a thousand trips, which would be sorted again for every stop. None
+// is listed that has ended, or that departs after the next three have all reached their last stop.
+function selectListableTrips(trips, lastStopIndex, nowMs) {
+  const getEndMs = (trip) => getScheduledTimeMs(trip, lastStopIndex);
+  const nextTrips = trips.filter((trip) => trip.departureMs >= nowMs).slice(0, MAX_LISTED_ARRIVALS);
+  const horizonMs = Math.max(nowMs, ...nextTrips.map(getEndMs));
+  return trips.filter(
+    (trip) => trip.departureMs <= horizonMs && isArrivalTimeVisible(getEndMs(trip), nowMs)
+  );
+}
+
+function buildDirectionArrivals({ networkIndex, direction, vehicleTrips, tripUpdates, nowMs }) {
   const nominalTrips = getScheduledTrips(networkIndex, direction, nowMs);
   const stopOffsetsSeconds = getStopOffsetsSeconds(networkIndex, direction, nowMs);
   const runTimeMs = stopOffsetsSeconds.at(-1) * SECOND_MS;
@@ -34,22 +64,35 @@ export function buildArrivals({ networkIndex, direction, vehicleTrips, tripUpdat
     nominalTrips,
     stopOffsetsSeconds,
   });
-  const stopTimesByIndex = groupBy(
-    liveTrips.flatMap((trip) => trip.estimates.map((estimate) => ({ trip, ...estimate }))),
-    (stopTime) => stopTime.stopIndex
-  );
-  const fetchedAt = new Date(nowMs).toISOString();
+  const timetableTrips = selectListableTrips(unclaimedTrips, direction.stopIds.length - 1, nowMs);
+  const stopTimesByIndex = groupBy(liveTrips.flatMap(listStopTimes), ({ stopIndex }) => stopIndex);
 
   return direction.stopIds.flatMap((_, stopIndex) => {
     const stopTimes = stopTimesByIndex.get(stopIndex) ?? [];
-    const estimatedArrivals = stopTimes
-      .filter(({ estimatedAtMs }) => estimatedAtMs !== null)
-      .map((stopTime) => toEstimatedArrival(stopTime, direction, fetchedAt));
     const trips = stopTimes
       .filter(({ estimatedAtMs }) => estimatedAtMs === null)
-      .map(({ trip }) => trip.nominalTrip)
-      .concat(unclaimedTrips);
-    const scheduledArrivals = computeScheduledArrivals({ trips, direction, stopIndex, nowMs });
-    return selectNextArrivals([...estimatedArrivals, ...scheduledArrivals], nowMs);
+      .map(({ nominalTrip }) => nominalTrip)
+      .concat(timetableTrips);
+    const arrivals = [
+      ...computeEstimatedArrivals({ stopTimes, direction, stopIndex, nowMs }),
+      ...computeScheduledArrivals({ trips, direction, stopIndex, nowMs }),
+    ];
+    return selectNextArrivals(arrivals, nowMs);
   });
+}
+
+/** Returns the next Arrival records at every stop of each direction, with each trip listed once. */
+export function buildArrivals({ networkIndex, vehicleStates, forecasts, tripUpdates, nowMs }) {
+  const vehicleTrips = listVehicleTrips({ networkIndex, vehicleStates, forecasts });
+  const vehicleTripsByDirectionId = groupBy(vehicleTrips, (trip) => trip.directionId);
+  const tripUpdatesByDirectionId = groupBy(tripUpdates, (update) => update.directionId);
+  return [...networkIndex.directionsById.values()].flatMap((direction) =>
+    buildDirectionArrivals({
+      networkIndex,
+      direction,
+      vehicleTrips: vehicleTripsByDirectionId.get(direction.id) ?? [],
+      tripUpdates: tripUpdatesByDirectionId.get(direction.id) ?? [],
+      nowMs,
+    })
+  );
 }

@@ -1,0 +1,52 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
+import { fileURLToPath } from 'node:url';
+
+import { evaluateTraffic } from './evaluateTraffic.js';
+import { generateJams } from './generateJams.js';
+import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
+
+const GTFS_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
+const FROM_MS = Date.parse('2027-01-12T06:00:00+08:00');
+const TO_MS = FROM_MS + 16 * HOUR_MS;
+const DETECTION_TARGET_MS = 3 * MINUTE_MS;
+const SCENARIOS = [
+  { name: 'One day of history', historyMs: DAY_MS, seed: 11 },
+  { name: 'No history', historyMs: 0, seed: 12 },
+];
+
+function formatDurations(durationsMs) {
+  const seconds = durationsMs
+    .map((durationMs) => Math.round(durationMs / SECOND_MS))
+    .sort((first, second) => first - second);
+  return `median ${seconds[Math.floor(seconds.length / 2)]} s, maximum ${seconds.at(-1)} s`;
+}
+
+function formatShare(levels, expectedLevel) {
+  const matchCount = levels.filter((level) => level === expectedLevel).length;
+  return `${((100 * matchCount) / levels.length).toFixed(3)}% of ${levels.length} samples`;
+}
+
+function summarizeEvaluation({ jamResults, otherLevels }) {
+  const detectedResults = jamResults.filter(({ detectionMs }) => detectionMs !== null);
+  const detectionTimesMs = detectedResults.map(({ detectionMs }) => detectionMs);
+  return {
+    'Jams that a vehicle entered': jamResults.length,
+    Detected: detectedResults.length,
+    'Detected within 3 min': detectionTimesMs.filter((ms) => ms <= DETECTION_TARGET_MS).length,
+    'Detected within two vehicles': detectedResults.filter(({ vehicleCount }) => vehicleCount <= 2)
+      .length,
+    'Time to detect': formatDurations(detectionTimesMs),
+    'Time to clear': formatDurations(detectedResults.map(({ clearingMs }) => clearingMs)),
+    'Congested without a jam': formatShare(otherLevels, 'congested'),
+    'Slow without a jam': formatShare(otherLevels, 'slow'),
+  };
+}
+
+const network = await readGtfsFeed(GTFS_PATH);
+for (const { name, historyMs, seed } of SCENARIOS) {
+  const options = { network, fromMs: FROM_MS, toMs: TO_MS, seed };
+  console.log(name);
+  console.table(
+    summarizeEvaluation(evaluateTraffic({ ...options, historyMs, jams: generateJams(options) }))
+  );
+}
