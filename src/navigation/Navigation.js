@@ -28,7 +28,8 @@ export function Navigation({ ignoresLaunchLink }) {
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={theme} initialState={ignoresLaunchLink ? HOME_STATE : undefined}
+      theme={theme}
+      initialState={ignoresLaunchLink ? HOME_STATE : undefined}
       linking={LINKING}
       onReady={() => setIsReady(true)}>
       <RootStack />

@@ -1,37 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getTimeLabel } from '../../arrivals/arrivalText';
 import { AppText } from '../AppText';
 import { SourceBadge } from '../SourceBadge';
 
-export function ArrivalTime({ visit, time, style }) {
-  const { t, i18n } = useTranslation();
+function TimeFigure({ time }) {
+  const { t } = useTranslation();
   const isEstimated = time.source === 'estimated';
   const color = isEstimated ? 'onSurface' : 'onSurfaceVariant';
+  if (time.kind === 'countdown') {
+    return (
+      <AppText variant="figure" color={color} isTabular>
+        {time.waitMinutes}
+        <AppText isInline color={color}>
+          {` ${t('common.minutesUnit')}`}
+        </AppText>
+      </AppText>
+    );
+  }
+  const isArriving = time.kind === 'arriving';
+  return (
+    <AppText
+      variant="title"
+      color={isArriving && isEstimated ? 'primary' : color}
+      style={styles.word}>
+      {isArriving ? t('arrivals.arriving') : time.clockTime}
+    </AppText>
+  );
+}
+
+export function ArrivalTime({ visit, time, style }) {
+  const { t, i18n } = useTranslation();
   return (
     <View accessible aria-label={getTimeLabel(i18n, visit, time)} style={style}>
-      <AppText variant="figure" color={color} isTabular>
-        {time.kind === 'countdown' && (
-          <>
-            {time.waitMinutes}
-            <AppText isInline color={color}>
-              {' '}
-              {t('common.minutesUnit')}
-            </AppText>
-          </>
-        )}
-        {time.kind === 'arriving' && (
-          <AppText isInline variant="title" color={isEstimated ? 'primary' : color}>
-            {t('arrivals.arriving')}
-          </AppText>
-        )}
-        {time.kind === 'clock' && (
-          <AppText isInline variant="title" color={color}>
-            {time.clockTime}
-          </AppText>
-        )}
-      </AppText>
+      <TimeFigure time={time} />
       <SourceBadge source={time.source} />
       {time.isLastTrip && (
         <AppText variant="caption" color="warning">
@@ -41,3 +44,8 @@ export function ArrivalTime({ visit, time, style }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Puts the smaller text on the baseline of the figures beside it.
+  word: { paddingTop: 5, paddingBottom: 4 },
+});

@@ -29,5 +29,5 @@ export function EmptyState({ icon, title, description, children }) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl },
-  text: { alignSelf: 'stretch', gap: SPACING.xs },
+  text: { width: '100%', maxWidth: 264, gap: SPACING.xs },
 });

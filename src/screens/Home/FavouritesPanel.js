@@ -22,10 +22,7 @@ export function FavouritesPanel() {
   const stopIds = favouriteStops.map(({ stopId }) => stopId).filter((id) => stopsById.has(id));
   const feed = useStopArrivals(stopIds);
   return (
-    <ScrollView
-      testID="favourites"
-      contentContainerStyle={styles.content}
-      refreshControl={<PullToRefresh />}>
+    <ScrollView contentContainerStyle={styles.content} refreshControl={<PullToRefresh />}>
       <StatusBanner feed={feed} />
       <ServiceAlerts />
       <SectionHeading isProminent>{t('home.favouriteStops')}</SectionHeading>

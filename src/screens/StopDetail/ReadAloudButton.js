@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeVisit } from '../../arrivals/arrivalText';
@@ -15,6 +16,15 @@ export function ReadAloudButton({ stop, visits, feed }) {
   const localize = useLocalize();
   const runtime = useRuntime();
   const { timetables } = useNetwork();
+  const [hasSpoken, setHasSpoken] = useState(false);
+
+  // Leaving the stop ends its reading, and must not cut off a trip's announcement otherwise.
+  useEffect(() => {
+    if (!hasSpoken) return;
+    return () => {
+      runtime.adapters.speech.stop();
+    };
+  }, [hasSpoken, runtime]);
 
   function speakArrivals() {
     const nowMs = getNowMs(runtime.store);
@@ -27,6 +37,7 @@ export function ReadAloudButton({ stop, visits, feed }) {
       ),
     ];
     speakText(runtime, sentences.join(t('common.sentenceSeparator')));
+    setHasSpoken(true);
   }
 
   return (

@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '@yau-lok/domain';
+import { DAY_MS, MINUTE_MS } from '@yau-lok/domain';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { prepareDatabase } from '../../../dev/launcher/prepareDatabase.js';
 import { generateTraces } from '../../../dev/simulator/generateTraces.js';
 import { readNetwork } from '../../../server/db/network.js';
 import { withTransaction } from '../../../server/db/pool.js';
@@ -25,10 +26,7 @@ export function runAdmin(database, ...args) {
 /** Creates a throwaway database with the campus network and the sample content. */
 export async function createCampusDatabase() {
   const database = await createTestDatabase();
-  await runAdmin(database, 'import-gtfs', 'data/gtfs');
-  await runAdmin(database, 'import-links', 'data/links.csv');
-  await runAdmin(database, 'import-shuttles', 'dev/content/sample-shuttles.csv');
-  await runAdmin(database, 'import-alerts', 'dev/content/sample-alerts.csv');
+  await prepareDatabase(database.pool, NOW_MS - 7 * DAY_MS);
   return database;
 }
 
