@@ -16,6 +16,8 @@ CREATE TABLE vehicle_states (
   reported_at timestamptz NOT NULL
 );
 
+CREATE INDEX vehicle_states_route_id ON vehicle_states (route_id);
+
 -- The travel times that forecasts learn from.
 CREATE TABLE completed_trips (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
