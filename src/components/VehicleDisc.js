@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../styles/tokens';
 
-export const VEHICLE_DISC_SIZE = 30;
+const SIZE = 28;
 
 /** The symbol of a vehicle, on the map and in a timeline. `children` is its glyph. */
 export function VehicleDisc({ isStale, children }) {
@@ -20,8 +20,8 @@ export function VehicleDisc({ isStale, children }) {
 
 const styles = StyleSheet.create({
   disc: {
-    width: VEHICLE_DISC_SIZE,
-    height: VEHICLE_DISC_SIZE,
+    width: SIZE,
+    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -32,18 +32,22 @@ export function useHomeRegion() {
 
 export function HomeMap() {
   const { colors } = useTheme();
-  const { routes } = useNetwork();
+  const { routesById, directionsById } = useNetwork();
   const starredStops = useStarredStops();
   const starColors = { backgroundColor: colors.alert, borderColor: colors.onVehicle };
-  // Routes share roads, so the first in the feed is drawn last, on top.
-  const routesInDrawOrder = [...routes].reverse();
+  // Routes share roads, so the shortest is drawn last, where no other can hide it.
+  const directions = [...directionsById.values()].sort(
+    (first, second) => second.stopProgressMeters.at(-1) - first.stopProgressMeters.at(-1)
+  );
   return (
     <>
-      {routesInDrawOrder.flatMap((route) =>
-        route.directions.map((direction) => (
-          <RouteLine key={direction.id} route={route} direction={direction} />
-        ))
-      )}
+      {directions.map((direction) => (
+        <RouteLine
+          key={direction.id}
+          route={routesById.get(direction.routeId)}
+          direction={direction}
+        />
+      ))}
       {starredStops.map((stop) => (
         <StopMarker key={stop.id} stop={stop}>
           <View style={[styles.star, starColors]}>

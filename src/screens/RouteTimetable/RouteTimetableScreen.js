@@ -1,3 +1,36 @@
-export function RouteTimetableScreen() {
-  return null;
+import { isTimetableExpired } from '@yau-lok/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Timetable } from './Timetable';
+import { toBoardableVisit } from '../../arrivals/routeVisit';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ServiceAlerts } from '../../components/ServiceAlerts/ServiceAlerts';
+import { TitleBar } from '../../components/TitleBar';
+import { UnknownRouteScreen } from '../../components/UnknownRouteScreen';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useNetwork } from '../../hooks/useNetwork';
+import { useRouteVisit } from '../../hooks/useRouteVisit';
+
+/** Shows the times at the optional `stopId`, else at campus. */
+export function RouteTimetableScreen({ route: { params } }) {
+  const { t } = useTranslation();
+  const network = useNetwork();
+  const visit = useRouteVisit(params);
+  const isExpired = useClockValue((nowMs) => isTimetableExpired(network.timetables, nowMs));
+  if (!visit) return <UnknownRouteScreen />;
+  return (
+    <Screen header={<TitleBar title={t('timetable.title')} />}>
+      <ServiceAlerts routeIds={[visit.route.id]} />
+      {isExpired ? (
+        <EmptyState
+          icon="calendar-alert"
+          title={t('arrivals.banners.timetableExpired.title')}
+          description={t('timetable.expiredDescription')}
+        />
+      ) : (
+        <Timetable visit={toBoardableVisit(network, visit)} />
+      )}
+    </Screen>
+  );
 }
