@@ -16,7 +16,9 @@ const APPEARANCE_BY_STATUS = {
   later: { color: 'onSurface', background: 'background' },
 };
 
+/** `gridWidth` is 0 before the first layout, and while the screen is hidden. */
 function getColumnCount(gridWidth, timeWidth) {
+  if (gridWidth === 0) return COLUMN_COUNTS[0];
   const cellWidth = timeWidth + 2 * (CELL_PADDING + TILE_PADDING);
   return COLUMN_COUNTS.find((count) => count * cellWidth <= gridWidth) ?? 1;
 }
@@ -48,7 +50,7 @@ function DepartureTile({ time, status, description, onTimeLayout }) {
  * such as "To HKUST", ends each spoken label. Large text gets fewer columns.
  */
 export function DepartureGrid({ departures, description }) {
-  const [gridWidth, setGridWidth] = useState(Infinity);
+  const [gridWidth, setGridWidth] = useState(0);
   const [timeWidth, setTimeWidth] = useState(0);
   const minWidth = `${Math.floor(100 / getColumnCount(gridWidth, timeWidth))}%`;
   const measureGrid = ({ nativeEvent }) => setGridWidth(nativeEvent.layout.width);

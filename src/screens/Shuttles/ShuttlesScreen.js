@@ -20,7 +20,7 @@ export function ShuttlesScreen({ navigation }) {
   const shuttles = useShuttles();
   const services = shuttles.records?.filter((service) => service.kind === kind);
   return (
-    <Screen testID="shuttles" refreshControl={<PullToRefresh />}>
+    <Screen refreshControl={<PullToRefresh />}>
       <ScreenTitle>{t('shuttles.title')}</ScreenTitle>
       <SegmentedControl
         label={t('shuttles.kind')}
