@@ -11,15 +11,11 @@ const MAX_ROW_LENGTH = 20_000;
  * Returns the rows that have any text, as { source: { fileName, rowNumber }, cells }. `rowNumber`
  * is the row in a spreadsheet: it counts empty rows, and not line breaks inside a cell.
  */
-export function parseCsv(fileName, bytes, { maxRowCount, ...parserOptions }) {
+export function parseCsv(fileName, bytes, parserOptions) {
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new ImportError([{ fileName, cause: 'is not UTF-8 text. Save it as "CSV UTF-8".' }]);
   }
-  const records = parseRecords(fileName, bytes, { to: maxRowCount + 1, ...parserOptions });
-  if (records.length > maxRowCount) {
-    throw new ImportError([{ fileName, cause: `exceeds the limit of ${maxRowCount} rows` }]);
-  }
-  return records
+  return parseRecords(fileName, bytes, parserOptions)
     .map((cells, index) => ({
       source: { fileName, rowNumber: index + 1 },
       cells: cells.map((cell) => cell.trim()),

@@ -18,7 +18,8 @@ function normalizeHeading(heading) {
  * the header row, then the rows below it, or [] if there is no text. Header cells that name a
  * column of the zod `schema` take its spelling.
  */
-export function parseSheet(fileName, bytes, { schema, columnAliases = {}, maxRowCount }) {
+export function parseSheet(fileName, bytes, { schema, columnAliases = {}, maxLineCount }) {
+  assertLineLimit(fileName, bytes, maxLineCount);
   const columns = Object.keys(schema.shape);
   const columnsByHeading = new Map([
     ...indexBy(columns, normalizeHeading),
@@ -26,7 +27,7 @@ export function parseSheet(fileName, bytes, { schema, columnAliases = {}, maxRow
   ]);
   const findColumn = (heading) => columnsByHeading.get(normalizeHeading(heading));
   const countColumns = (row) => row.cells.filter(findColumn).length;
-  const parseRows = (options) => parseCsv(fileName, bytes, { maxRowCount, ...options });
+  const parseRows = (options) => parseCsv(fileName, bytes, options);
 
   const delimiter = findHighestScoring(DELIMITERS, (candidate) => {
     // With quoting enabled, a wrong delimiter would be a syntax error.
@@ -47,6 +48,13 @@ export function parseSheet(fileName, bytes, { schema, columnAliases = {}, maxRow
   };
   assertNoProblems(listHeaderProblems(schema, header));
   return [header, ...rows.slice(rows.indexOf(headerRow) + 1)];
+}
+
+// Splitting lines is much faster than parsing rows, so an oversized file fails without delay.
+function assertLineLimit(fileName, bytes, maxLineCount) {
+  const lines = bytes.toString().split(/\r\n?|\n/, maxLineCount + 1);
+  if (lines.length <= maxLineCount) return;
+  throw new ImportError([{ fileName, cause: `exceeds the limit of ${maxLineCount} lines` }]);
 }
 
 function findHighestScoring(items, getScore) {

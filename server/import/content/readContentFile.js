@@ -7,7 +7,7 @@ import { parseSheet } from '../parseSheet.js';
 import { listDuplicateProblems, quoteValue, validateRow } from '../validateRow.js';
 
 const MAX_FILE_MEGABYTES = 1;
-const MAX_ROW_COUNT = 10_000;
+const MAX_LINE_COUNT = 10_000;
 
 /**
  * Returns the { rows, warnings } of the CSV file at `path`. Throws an ImportError that lists every
@@ -21,7 +21,7 @@ export async function readContentFile(path, format, keyColumns) {
   const [header, ...sheetRows] = parseSheet(path, bytes, {
     schema,
     columnAliases,
-    maxRowCount: MAX_ROW_COUNT,
+    maxLineCount: MAX_LINE_COUNT,
   });
   if (!header) return { rows: [], warnings: [] };
 

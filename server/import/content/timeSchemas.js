@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import { z } from 'zod';
 
 import { listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
@@ -11,7 +12,10 @@ const HOUR_MINUTES = 60;
 // The time ends the cell, and has a colon or an AM or PM that distinguishes it from a year.
 const TRAILING_TIME_PATTERN =
   /(?:[\sT]|(?<=日))((?:[上下]午 ?)?\d{1,2}(?::[\d:]+(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?))$/i;
-const isoInstantSchema = z.iso.datetime({ offset: true });
+const isoInstantSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+]);
 
 function formatDeparture(seconds) {
   const minutes = seconds / MINUTE_SECONDS;
@@ -49,7 +53,7 @@ function parseDate(text, context) {
 function parseInstant(text, timeZone, context) {
   if (isoInstantSchema.safeParse(text).success) {
     const date = parseDate(text.split('T')[0], context);
-    return date === z.NEVER ? z.NEVER : new Date(text).toISOString();
+    return date === z.NEVER ? z.NEVER : startOfSecond(text).toISOString();
   }
   const [dateText, timeText = ''] = text.split(TRAILING_TIME_PATTERN);
   const seconds = parseClockTime(splitClockTimes(timeText).join(' '));

@@ -1,6 +1,6 @@
 import { tzOffset, tzScan } from '@date-fns/tz';
 import { DAY_MS } from '@yau-lok/domain';
-import { clamp } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
 
 // Feeds write "no end" as a year such as 9999, which would list thousands of transitions.
 const SCAN_BOUNDS = { start: new Date('2000-01-01'), end: new Date('2100-01-01') };

@@ -4,7 +4,7 @@ import { assertNoProblems, createProblem } from '../ImportError.js';
 import { parseSheet } from '../parseSheet.js';
 import { listDuplicateProblems, quoteValue, validateRow } from '../validateRow.js';
 
-const MAX_ROW_COUNT = 500_000;
+const MAX_LINE_COUNT = 500_000;
 // One wrong column can fail every row of stop_times.txt.
 const MAX_REPORTED_PROBLEMS = 20;
 const TABLE_NAMES = Object.keys(TABLE_DEFINITIONS);
@@ -31,7 +31,7 @@ function parseTable(tableName, bytes) {
   const { schema } = TABLE_DEFINITIONS[tableName];
   const [header, ...rows] = parseSheet(getFileName(tableName), bytes, {
     schema,
-    maxRowCount: MAX_ROW_COUNT,
+    maxLineCount: MAX_LINE_COUNT,
   });
   const parsedRows = [];
   const tableProblems = [];
