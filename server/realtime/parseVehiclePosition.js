@@ -4,16 +4,19 @@ import { z } from 'zod';
 import { toFeedVehicleId } from './feedVehicleId.js';
 import { isFresh } from './freshness.js';
 
-const positionSchema = z.object({
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
-  bearing: z
-    .number()
-    .min(0)
-    .max(360)
-    .transform((degrees) => Math.round(degrees) % 360)
-    .catch(null),
-});
+const positionSchema = z
+  .object({
+    latitude: z.number().min(-90).max(90),
+    longitude: z.number().min(-180).max(180),
+    bearing: z
+      .number()
+      .min(0)
+      .max(360)
+      .transform((degrees) => Math.round(degrees) % 360)
+      .catch(null),
+  })
+  // Producers write 0, 0 for a vehicle that has no fix.
+  .refine(({ latitude, longitude }) => latitude !== 0 || longitude !== 0);
 
 /** Converts a VehiclePosition entity to a report like a tracker's. Returns null if it is unusable. */
 export function parseVehiclePosition(entity, { networkIndex, schedulesByTripId, header, nowMs }) {

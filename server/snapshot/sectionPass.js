@@ -3,7 +3,9 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { getCrossingTimeMs } from '../tracking/trajectory.js';
 import { STEP_METERS } from '../tracking/trip.js';
 
+// A queue moves below this speed, and also at under a third of the link's usual speed.
 const QUEUE_SPEED_METERS_PER_SECOND = 2.5;
+const MIN_QUEUE_RATIO = 3;
 const MIN_QUEUE_STEP_MS = (STEP_METERS / QUEUE_SPEED_METERS_PER_SECOND) * SECOND_MS;
 
 // The time that a vehicle has stood at its latest position counts as travel time.
@@ -17,11 +19,13 @@ function getTravelTimeMs(trajectory, fromMeters, toMeters) {
   return getExitTimeMs(trajectory, toMeters) - getCrossingTimeMs(trajectory, fromMeters);
 }
 
-function getQueueMeters(trajectory, fromMeters, toMeters) {
+function getQueueMeters(trajectory, { fromMeters, toMeters, usualMs }) {
+  const usualStepMs = (usualMs * STEP_METERS) / (toMeters - fromMeters);
+  const minStepMs = Math.max(MIN_QUEUE_STEP_MS, MIN_QUEUE_RATIO * usualStepMs);
   let queueMeters = 0;
   for (let meters = fromMeters; meters + STEP_METERS <= toMeters; meters += STEP_METERS) {
     const stepMs = getTravelTimeMs(trajectory, meters, meters + STEP_METERS);
-    if (stepMs >= MIN_QUEUE_STEP_MS) queueMeters += STEP_METERS;
+    if (stepMs >= minStepMs) queueMeters += STEP_METERS;
   }
   return queueMeters;
 }
@@ -48,12 +52,13 @@ export function findPass(trajectory, section) {
 /** Returns a pass's `delayMs` and `ratio` against the usual time, and its distance at queue speed. */
 export function measurePass({ trajectory, links }, getUsualTravelTimeMs) {
   let observedMs = 0;
-  let usualMs = 0;
+  let totalUsualMs = 0;
   let queueMeters = 0;
   for (const { fromMeters, toMeters } of links) {
+    const usualMs = getUsualTravelTimeMs(fromMeters, toMeters);
     observedMs += getTravelTimeMs(trajectory, fromMeters, toMeters);
-    usualMs += getUsualTravelTimeMs(fromMeters, toMeters);
-    queueMeters += getQueueMeters(trajectory, fromMeters, toMeters);
+    totalUsualMs += usualMs;
+    queueMeters += getQueueMeters(trajectory, { fromMeters, toMeters, usualMs });
   }
-  return { delayMs: observedMs - usualMs, ratio: observedMs / usualMs, queueMeters };
+  return { delayMs: observedMs - totalUsualMs, ratio: observedMs / totalUsualMs, queueMeters };
 }
