@@ -14,8 +14,3 @@ function createPermission(key) {
 
 export const locationPermission = createPermission('locationPermission');
 export const notificationPermission = createPermission('notificationPermission');
-
-export async function grantPermissions() {
-  locationPermission.grant();
-  notificationPermission.grant();
-}
