@@ -41,19 +41,28 @@ export function findNextDeparture(timetables, { direction, stopIndex }, nowMs) {
   return nextTrip ? toDeparture(timetables, nextTrip, stopIndex) : null;
 }
 
-/** Splits `departures` into bands, which are runs of departures with one headway. */
-export function groupByHeadway(departures) {
-  const bands = [];
-  for (const departure of departures) {
-    const band = bands.at(-1);
-    if (band?.[0].headwayMinutes === departure.headwayMinutes) band.push(departure);
-    else bands.push([departure]);
-  }
-  return bands;
-}
-
 /** Returns "past", "next" or "later". Departures on another service date are all "later". */
 export function getDepartureStatus({ serviceDate, timeMs }, nextDeparture) {
   if (serviceDate !== nextDeparture?.serviceDate || timeMs > nextDeparture.timeMs) return 'later';
   return timeMs === nextDeparture.timeMs ? 'next' : 'past';
+}
+
+/**
+ * Splits `departures` into bands of one headway, as { key, isPast, headwayMinutes, departures }.
+ * `nextDeparture` starts a band, so that no past times come before it.
+ */
+export function listHeadwayBands(departures, nextDeparture) {
+  const bands = [];
+  for (const departure of departures) {
+    const { headwayMinutes } = departure;
+    const isPast = getDepartureStatus(departure, nextDeparture) === 'past';
+    const band = bands.at(-1);
+    if (band?.headwayMinutes === headwayMinutes && band.isPast === isPast) {
+      band.departures.push(departure);
+    } else {
+      bands.push({ isPast, headwayMinutes, departures: [departure] });
+    }
+  }
+  // The key is the end of the band that stays the same as time passes.
+  return bands.map((band) => ({ ...band, key: band.departures.at(band.isPast ? 0 : -1).timeMs }));
 }

@@ -1,6 +1,6 @@
 import { DepartureTimes } from './DepartureTimes';
 import { HeadwayBand } from './HeadwayBand';
-import { groupByHeadway } from '../../arrivals/departures';
+import { listHeadwayBands } from '../../arrivals/departures';
 import { Card } from '../Card';
 
 const MAX_UNGROUPED_DEPARTURES = 20;
@@ -16,8 +16,8 @@ export function Departures({ departures, nextDeparture }) {
   }
   return (
     <Card>
-      {groupByHeadway(departures).map((band) => (
-        <HeadwayBand key={band[0].timeMs} departures={band} nextDeparture={nextDeparture} />
+      {listHeadwayBands(departures, nextDeparture).map((band) => (
+        <HeadwayBand key={band.key} band={band} nextDeparture={nextDeparture} />
       ))}
     </Card>
   );

@@ -11,14 +11,12 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 /** A period and its headway, which expand to its times. The current band starts expanded. */
-export function HeadwayBand({ departures, nextDeparture }) {
+export function HeadwayBand({ band: { isPast, headwayMinutes, departures }, nextDeparture }) {
   const { t, i18n } = useTranslation();
-  const isCurrent = departures.some(
-    (departure) => getDepartureStatus(departure, nextDeparture) === 'next'
-  );
+  const isCurrent = getDepartureStatus(departures[0], nextDeparture) === 'next';
   const [expansionChoice, setExpansionChoice] = useState(null);
   const isExpanded = expansionChoice ?? isCurrent;
-  const [{ clockTime, headwayMinutes }] = departures;
+  const [{ clockTime }] = departures;
   const period = { from: clockTime, to: departures.at(-1).clockTime };
   const isSingle = departures.length === 1;
   const describeFrequency = (headwayKey) =>
@@ -37,12 +35,14 @@ export function HeadwayBand({ departures, nextDeparture }) {
         style={styles.heading}
         onPress={() => setExpansionChoice(!isExpanded)}>
         <View style={styles.text}>
-          <AppText variant="label" color={isCurrent ? 'primary' : 'onSurface'} isTabular>
+          <AppText
+            variant="label"
+            weight={isPast ? 'regular' : 'semibold'}
+            color={isPast ? 'onSurfaceVariant' : 'onSurface'}
+            isTabular>
             {isSingle ? clockTime : t('timetable.period', period)}
           </AppText>
-          <AppText color={isCurrent ? 'primary' : 'onSurfaceVariant'}>
-            {describeFrequency('timetable.headway')}
-          </AppText>
+          <AppText color="onSurfaceVariant">{describeFrequency('timetable.headway')}</AppText>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="onSurfaceVariant" />
       </Touchable>

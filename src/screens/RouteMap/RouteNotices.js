@@ -15,6 +15,6 @@ export function RouteNotices({ route, feed }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, maxHeight: '40%' },
+  notices: { flexGrow: 0, maxHeight: '50%' },
   alerts: { margin: SPACING.sm },
 });

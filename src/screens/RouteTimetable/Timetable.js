@@ -8,6 +8,7 @@ import { ServiceHours } from './ServiceHours';
 import { StopSelector } from './StopSelector';
 import { findServiceDate } from './serviceDate';
 import { listDepartures } from '../../arrivals/departures';
+import { getVisitParams } from '../../arrivals/stopVisits';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DayTypeSelector } from '../../components/DayTypeSelector';
@@ -46,9 +47,7 @@ export function Timetable({ visit }) {
           <Card>
             <StopSelector
               visit={visit}
-              onChange={(stopId) =>
-                navigation.setParams({ directionId: visit.direction.id, stopId })
-              }
+              onChange={(selectedVisit) => navigation.setParams(getVisitParams(selectedVisit))}
             />
             <ServiceHours
               route={visit.route}

@@ -34,10 +34,8 @@ export function Destination({ routes, title }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.xs,
-    maxWidth: '100%',
   },
   tag: { paddingHorizontal: 6, paddingVertical: 2 },
 });

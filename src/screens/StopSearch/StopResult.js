@@ -39,11 +39,10 @@ export function StopResult({ stop }) {
       onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}>
       <View style={styles.text}>
         <AppText variant="label">{name}</AppText>
-        <View style={styles.destinations}>
-          {destinations.map(({ title, routes }) => (
-            <Destination key={title} title={title} routes={routes} />
-          ))}
-        </View>
+
+        {destinations.map(({ title, routes }) => (
+          <Destination key={title} title={title} routes={routes} />
+        ))}
       </View>
       <Icon name="chevron-right" color="onSurfaceVariant" />
     </Touchable>
@@ -59,5 +58,4 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
   },
   text: { flex: 1, gap: 6 },
-  destinations: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: 6 },
 });

@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+import { createRouteLine, getPositionAlongLine, SECOND_MS } from '@yau-lok/domain';
+
+import { test } from './fixtures.js';
+import { runAdmin } from './support/campusDatabase.js';
+import { readNetwork } from '../../server/db/network.js';
+import { NOW_MS } from '../fixtures/time.js';
+
+const SPEED_METERS_PER_SECOND = 10;
+const REPORT_INTERVAL_SECONDS = 10;
+
+/** Returns `driveFor(seconds)`, which reports a vehicle on 11M southwards from campus. */
+async function createTracker(app, database) {
+  const { stdout } = await runAdmin(database, 'add-vehicle', 'bus-1', '--route', '11M');
+  const token = stdout.trim().split('\n').at(-1);
+  const { routes } = await readNetwork(database.pool);
+  const { shape } = routes.flatMap((route) => route.directions).find(({ id }) => id === '11M_1');
+  const line = createRouteLine(shape);
+  let elapsedSeconds = 0;
+
+  return async function driveFor(seconds) {
+    const endSeconds = elapsedSeconds + seconds;
+    while (elapsedSeconds < endSeconds) {
+      elapsedSeconds += REPORT_INTERVAL_SECONDS;
+      await app.setTime(NOW_MS + elapsedSeconds * SECOND_MS);
+      const { lat, lon } = getPositionAlongLine(line, elapsedSeconds * SPEED_METERS_PER_SECOND);
+      await app.page.request.post(`${app.server.url}/vehicle-reports`, {
+        form: { id: token, lat, lon },
+        failOnStatusCode: true,
+      });
+    }
+    await app.server.refresh();
+    // The app refetches when it reconnects, which spares the test a polling interval.
+    await app.page.context().setOffline(true);
+    await app.page.getByRole('alert', { name: /^Offline/ }).waitFor();
+    await app.page.context().setOffline(false);
+  };
+}
+
+async function getTop(locator) {
+  return (await locator.boundingBox()).y;
+}
+
+test('tracker reports move the marker of a vehicle', async ({ launchApp, database }) => {
+  const app = await launchApp({ path: 'route/11M', database });
+  const marker = app.page.getByRole('img', { name: /^Route 11-M, heading/ });
+  const driveFor = await createTracker(app, database);
+  await driveFor(80);
+  const initialTop = await getTop(marker);
+
+  await driveFor(80);
+
+  await expect.poll(() => getTop(marker)).toBeGreaterThan(initialTop);
+});
+
+test('the stop list opens at campus, part-way along the route', async ({ launchApp }) => {
+  const { page } = await launchApp({ path: 'route/11' });
+
+  await page.getByText('estimated').first().waitFor();
+
+  await expect(page.getByRole('button', { name: /^HKUST \(South\)/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Junk Bay Villa/ })).not.toBeInViewport();
+});
