@@ -10,6 +10,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results']),
   universeNative,
   {
+    // Expo installs URL on the phone.
+    languageOptions: { globals: { URL: 'readonly' } },
     rules: {
       // `prettier --check` covers formatting.
       'prettier/prettier': 'off',

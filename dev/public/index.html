@@ -21,6 +21,9 @@
         display: flex;
         height: 100%;
       }
+      input {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -7,29 +7,38 @@ import { Touchable } from './Touchable';
 import { joinPhrases } from '../locales/languages';
 import { SPACING } from '../styles/tokens';
 
-/** With `onPress` the whole row is one control, and `trailing` defaults to a chevron. */
+/**
+ * With `onPress` the whole row is one control, and `trailing` defaults to a chevron. `badge` moves
+ * below the text when the two do not fit side by side.
+ */
 export function ListRow({
   leading,
   title,
   titleColor,
   description,
+  badge,
   trailing,
+  isCompact,
   onPress,
   ...rowProps
 }) {
   const { i18n } = useTranslation();
+  const rowStyle = [styles.row, isCompact && styles.compact];
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="label" color={titleColor}>
-          {title}
-        </AppText>
-        {Boolean(description) && (
-          <AppText variant="footnote" color="onSurfaceVariant">
-            {description}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="label" color={titleColor}>
+            {title}
           </AppText>
-        )}
+          {Boolean(description) && (
+            <AppText variant="footnote" color="onSurfaceVariant">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {badge}
       </View>
       {trailing}
     </>
@@ -37,7 +46,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row} {...rowProps}>
+      <View style={rowStyle} {...rowProps}>
         {content}
       </View>
     );
@@ -45,7 +54,7 @@ export function ListRow({
   return (
     <Touchable
       aria-label={joinPhrases(i18n, [title, description])}
-      style={styles.row}
+      style={rowStyle}
       onPress={onPress}
       {...rowProps}>
       {content}
@@ -63,5 +72,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  compact: { minHeight: 48, paddingVertical: SPACING.sm },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,8 +43,11 @@ export function Sheet({ title, onClose, children }) {
   const { screenReader } = useAdapters();
   const isReduceMotionOn = useAtomValue(isReduceMotionOnAtom);
   const titleRef = useRef(null);
+  // A get-off alert opens from any screen, and a modal would cover it.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -8,7 +8,10 @@ export default async function setUpSharedServices() {
 
   const database = await createCampusDatabase();
   await storeSimulatedReports(database);
-  process.env.SHARED_DATABASE_URL = database.url;
+  // A server whose clock stands years ahead would otherwise prune the other tests' vehicles.
+  const readOnlyUrl = new URL(database.url);
+  readOnlyUrl.searchParams.set('options', '--default_transaction_read_only=on');
+  process.env.SHARED_DATABASE_URL = readOnlyUrl.href;
 
   return async () => {
     await preview?.stop();

@@ -1,4 +1,5 @@
 import { getTimeAfter } from '../../fixtures/time.js';
+import { waitForText } from '../support/waitForText.js';
 
 const createdAt = getTimeAfter(-60);
 const storedValues = {
@@ -9,10 +10,6 @@ const storedValues = {
   ],
 };
 const LONGEST_NAME_STOP_ID = '20012492';
-
-function waitForText(key) {
-  return ({ page, t }) => page.getByText(t(key)).filter({ visible: true }).first().waitFor();
-}
 
 function serveOutdatedArrivals({ page }) {
   return page.route('**/arrivals', async (route) => {

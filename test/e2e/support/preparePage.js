@@ -6,7 +6,7 @@ const SAFE_AREA_INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 320: { top: 20
 function seedStorage(page, { storedValues, sessionValues }) {
   return page.addInitScript(
     ({ storedItems, sessionValues }) => {
-      const isFirstLoad = sessionStorage.length === 0;
+      const isFirstLoad = window === window.top && sessionStorage.length === 0;
       if (!isFirstLoad) return;
       Object.assign(localStorage, storedItems);
       Object.assign(sessionStorage, sessionValues);

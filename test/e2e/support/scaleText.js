@@ -1,7 +1,8 @@
 // The value of MAX_SCALED_FONT_SIZE in src/styles/tokens.js, which Node cannot import.
 const MAX_SCALED_FONT_SIZE = 44;
-// Text inside these sets allowFontScaling={false}, as icons do.
-const FIXED_TEXT_SELECTOR = '[data-testid="tab-bar"], [data-testid="map"]';
+// Text inside these limits its own scaling, and icons do not scale.
+const FIXED_TEXT_SELECTOR =
+  '[data-testid="tab-bar"], [data-testid="trip-bar"], [data-testid="map"]';
 
 /** A browser has no system text size, so this scales the page's text as a phone would. */
 export function scaleText(page, textScale) {
