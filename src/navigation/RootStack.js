@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 
 import { Tabs } from './Tabs';
+import { TripBarLayout } from '../components/TripBar/TripBarLayout';
 import { useScreenViewListeners } from '../diagnostics/useScreenViewListeners';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { ActiveTripScreen } from '../screens/ActiveTrip/ActiveTripScreen';
@@ -18,21 +19,28 @@ const Stack = createNativeStackNavigator();
 
 export function RootStack() {
   const screenListeners = useScreenViewListeners();
-  const animation = useAtomValue(isReduceMotionOnAtom) ? 'none' : 'default';
+  const isReduceMotionOn = useAtomValue(isReduceMotionOnAtom);
+  const getAnimation = (animation) => (isReduceMotionOn ? 'none' : animation);
   return (
     <Stack.Navigator
       screenListeners={screenListeners}
-      screenOptions={{ headerShown: false, animation }}>
+      screenOptions={{ headerShown: false, animation: getAnimation('default') }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="StopSearch" component={StopSearchScreen} />
-      <Stack.Screen name="StopDetail" component={StopDetailScreen} />
-      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
-      <Stack.Screen name="RouteTimetable" component={RouteTimetableScreen} />
       <Stack.Screen name="ReminderSetup" component={ReminderSetupScreen} />
-      <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
-      <Stack.Screen name="Browser" component={BrowserScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen
+        name="ActiveTrip"
+        component={ActiveTripScreen}
+        options={{ animation: getAnimation('slide_from_bottom') }}
+      />
+      <Stack.Group screenLayout={({ children }) => <TripBarLayout>{children}</TripBarLayout>}>
+        <Stack.Screen name="StopSearch" component={StopSearchScreen} />
+        <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+        <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+        <Stack.Screen name="RouteTimetable" component={RouteTimetableScreen} />
+        <Stack.Screen name="Browser" component={BrowserScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -50,9 +50,7 @@ test('an alighting stop before the boarding stop is refused and nothing is saved
 
   await pressControl('Save');
 
-  expect(
-    screen.getByText('Choose a stop that comes after the one where you get on.')
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Choose a stop after your boarding stop.')).toBeOnTheScreen();
   expect(readStoredValue(adapters, 'reminders')).toBeUndefined();
 });
 

@@ -83,6 +83,17 @@ describe('alerts', () => {
     );
   });
 
+  test('the first alert asks for the call-out only once the stop is next', async () => {
+    const { adapters } = await launchTrip();
+    await moveAlongRoute(adapters, { ...ALERT_STOP, offsetMeters: -120 });
+    expect(screen.getByText('When your stop is next, call out')).toBeOnTheScreen();
+
+    await advanceSeconds(15);
+    await moveAlongRoute(adapters, { ...ALERT_STOP, offsetMeters: 50 });
+
+    expect(screen.getByText('Call out to the driver')).toBeOnTheScreen();
+  });
+
   test('the status bar turns from light to dark on the yellow alert', async () => {
     const { adapters } = await launchTrip();
     expect(getStatusBarStyle()).toBe('light-content');

@@ -10,14 +10,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
-function CallOut() {
+function CallOut({ instruction }) {
   const { t } = useTranslation();
   const { reminders } = useRuntime();
   const [speechStatus, setSpeechStatus] = useState(null);
   const errorMessage = speechStatus === 'noVoice' ? t('trip.noCantoneseVoice') : null;
   useAnnouncement(errorMessage);
 
-  async function speakCallOut() {
+  async function speakCallOut({ instruction }) {
     const { status } = await reminders.speakCallOut();
     setSpeechStatus(status);
   }
@@ -25,7 +25,7 @@ function CallOut() {
   return (
     <>
       <AppText color="onSurfaceVariant" isCentered>
-        {t('trip.callOut')}
+        {instruction}
       </AppText>
       <AppText accessibilityLanguage="zh-HK" variant="display" isCentered style={styles.phrase}>
         {t('notifications.callOutPhrase')}
@@ -50,7 +50,7 @@ function CallOut() {
   );
 }
 
-function BellInstruction() {
+function Bell({ instruction }) {
   const { t } = useTranslation();
   return (
     <>
@@ -59,18 +59,20 @@ function BellInstruction() {
         {t('trip.pressBell')}
       </AppText>
       <AppText color="onSurfaceVariant" isCentered>
-        {t('trip.pressBellDescription')}
+        {instruction}
       </AppText>
     </>
   );
 }
 
-/** Says how to ask the driver of a "minibus" or a "bus" to stop. */
-export function StopRequestCard({ mode }) {
+/** Says how and when to ask the driver of a "minibus" or a "bus" to stop. */
+export function StopRequestCard({ mode, isStopNext }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const Request = mode === 'minibus' ? CallOut : Bell;
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      {mode === 'minibus' ? <CallOut /> : <BellInstruction />}
+      <Request instruction={t(`trip.stopRequest.${mode}.${isStopNext ? 'now' : 'later'}`)} />
     </View>
   );
 }

@@ -12,7 +12,6 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
-import { joinPhrases } from '../../locales/languages';
 import { settingsAtom } from '../../state/settings';
 import { COMPACT_WINDOW_WIDTH, SPACING } from '../../styles/tokens';
 
@@ -23,15 +22,16 @@ const ICONS_BY_KIND = {
 };
 
 /** `alert` is the result of useTripAlert. */
-export function TripAlert({ alert: { kind, title, body, route, direction } }) {
-  const { t, i18n } = useTranslation();
+export function TripAlert({ alert }) {
+  const { kind, title, body, announcement, isStopNext, route, direction } = alert;
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { reminders } = useRuntime();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   // With voice on, the alert was already spoken when it was given.
-  useAnnouncement(useAtomValue(settingsAtom).voiceOn ? null : joinPhrases(i18n, [title, body]));
+  useAnnouncement(useAtomValue(settingsAtom).voiceOn ? null : announcement);
 
   function dismissAlert() {
     const hasTripEnded = kind !== 'getReady';
@@ -52,7 +52,7 @@ export function TripAlert({ alert: { kind, title, body, route, direction } }) {
             {body}
           </AppText>
         </View>
-        <StopRequestCard mode={route.mode} />
+        <StopRequestCard mode={route.mode} isStopNext={isStopNext} />
       </ScrollView>
       <Button
         label={t('common.done')}

@@ -12,15 +12,12 @@ const TRACK_HEIGHT = 8;
 function Figure({ value, unit, caption, label, color }) {
   return (
     <View accessible aria-label={label}>
-      <AppText variant="display" color={color} isTabular>
-        {value}
-        {unit && (
-          <AppText isInline color={color}>
-            {' '}
-            {unit}
-          </AppText>
-        )}
-      </AppText>
+      <View style={styles.value}>
+        <AppText variant="display" color={color} isTabular>
+          {value}
+        </AppText>
+        {unit && <AppText color={color}>{unit}</AppText>}
+      </View>
       <AppText color={color}>{caption}</AppText>
     </View>
   );
@@ -84,6 +81,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xl,
   },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 40 },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   track: { height: TRACK_HEIGHT, borderRadius: RADIUS.pill },
   fill: { flex: 1, minWidth: TRACK_HEIGHT, borderRadius: RADIUS.pill },
 });

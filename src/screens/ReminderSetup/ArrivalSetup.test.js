@@ -45,7 +45,7 @@ describe('the form', () => {
     await pressControl(/^10:17/, 'radio');
 
     Object.assign(server.responses, buildArrivalResponses([2, 16, 13]));
-    await advanceSeconds(15);
+    await advanceSeconds(20);
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^10:15/);
   });
@@ -124,9 +124,10 @@ describe('saving', () => {
   });
 
   test('warns first that a duplicate will be replaced', async () => {
-    await launchArrivalSetup({ storedValues: { reminders: [buildArrivalReminder()] } });
+    const reminders = [buildArrivalReminder({ targetVehicleId: '11M-2' })];
+    await launchArrivalSetup({ storedValues: { reminders } });
 
-    expect(screen.getByText('Replaces your reminder for this route and stop.')).toBeOnTheScreen();
+    expect(screen.getByText('This replaces your earlier reminder.')).toBeOnTheScreen();
   });
 
   test('refuses an eleventh active reminder', async () => {

@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { RoutePicker } from './RoutePicker';
 import { describeDirection, describeRoute } from '../../arrivals/arrivalText';
 import { BoardStopPicker } from '../../components/BoardStopPicker';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { RouteBadge } from '../../components/RouteBadge';
+import { StopRing } from '../../components/StopRing';
 import { useLocalize } from '../../hooks/useLocalize';
 import { joinPhrases } from '../../locales/languages';
+import { SPACING } from '../../styles/tokens';
 
 /** The route, direction and stop of `boardVisit`. `onChange` receives the chosen visit. */
 export function BoardingFields({ boardVisit, onChange }) {
@@ -34,7 +36,7 @@ export function BoardingFields({ boardVisit, onChange }) {
         <ListRow
           aria-label={joinPhrases(i18n, [describeRoute(i18n, route), directionTitle])}
           accessibilityHint={t('reminderSetup.chooseRoute')}
-          leading={<RouteBadge route={route} size={44} />}
+          leading={<RouteBadge route={route} />}
           title={directionTitle}
           trailing={chevron}
           isCompact
@@ -42,7 +44,11 @@ export function BoardingFields({ boardVisit, onChange }) {
         />
         <ListRow
           accessibilityHint={t('reminderSetup.chooseStop')}
-          leading={<IconTile icon="bus-stop" />}
+          leading={
+            <View style={styles.ring}>
+              <StopRing route={route} size={20} />
+            </View>
+          }
           title={t('reminderSetup.fromStop', { stop: localize(stop, 'name') })}
           trailing={chevron}
           isCompact
@@ -54,3 +60,7 @@ export function BoardingFields({ boardVisit, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { padding: SPACING.sm },
+});

@@ -15,7 +15,7 @@ function useOtherActiveReminders(editedId) {
 
 function getMessageKey({ draft, refusal, otherReminders }) {
   if (refusal) return `reminderSetup.errors.${refusal}`;
-  if (findDuplicate(otherReminders, draft)) return `reminderSetup.duplicate.${draft.type}`;
+  if (findDuplicate(otherReminders, draft)) return 'reminderSetup.duplicate';
   return otherReminders.length < MAX_ACTIVE_REMINDERS ? null : 'reminderSetup.limit';
 }
 

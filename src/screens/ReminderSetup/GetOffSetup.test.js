@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { launchGetOffSetup, visitSystemSettings } from '../../../test/app/reminderSteps';
-import { pressControl } from '../../../test/app/renderApp';
+import { applyChange, pressControl } from '../../../test/app/renderApp';
 import { HANG_HAU_STATION_ID } from '../../../test/fixtures/reminders';
 
 test('names the stop at which the alert comes', async () => {
@@ -27,8 +27,10 @@ test('keeps the alighting stop when the boarding stop changes', async () => {
   await pressControl('Hang Hau Station', 'radio');
 
   await pressControl('From HKUST (North)');
-  await pressControl('HKUST (North)', 'radio');
+  const picker = within(screen.getByLabelText('Get on at'));
+  await applyChange(() => fireEvent.press(picker.getByRole('radio', { name: 'Shui Bin Tsuen' })));
 
+  expect(screen.getByRole('button', { name: 'From Shui Bin Tsuen' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Hang Hau Station' })).toBeChecked();
 });
 
@@ -48,6 +50,16 @@ test('Save returns to the stop, where the trip bar offers Start', async () => {
 
   expect(screen.getByRole('button', { name: 'Start, Get off at Hang Hau Station' })).toBeEnabled();
   expect(adapters.location.startTracking).not.toHaveBeenCalled();
+});
+
+test('the trip bar appears without remounting the screen above it', async () => {
+  await launchGetOffSetup();
+  const stopButton = screen.getByRole('button', { name: 'Read aloud', hidden: true });
+  await pressControl('Hang Hau Station', 'radio');
+
+  await pressControl('Save');
+
+  expect(stopButton).toBeOnTheScreen();
 });
 
 test('"Start now" starts tracking and opens Active Trip', async () => {

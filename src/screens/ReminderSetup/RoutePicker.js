@@ -12,8 +12,9 @@ import { useLocalize } from '../../hooks/useLocalize';
 import { useNetwork } from '../../hooks/useNetwork';
 import { joinPhrases } from '../../locales/languages';
 
-function RouteOptions({ heading, visits, selectedDirectionId, onSelect }) {
+function RouteOptions({ heading, visits, boardVisit, onSelect }) {
   const { i18n } = useTranslation();
+  const localize = useLocalize();
   if (visits.length === 0) return null;
   return (
     <>
@@ -21,13 +22,15 @@ function RouteOptions({ heading, visits, selectedDirectionId, onSelect }) {
       <Card role="radiogroup" aria-label={heading}>
         {visits.map((visit) => {
           const title = describeDirection(i18n, visit.direction);
-          const isSelected = visit.direction.id === selectedDirectionId;
+          const isSelected = visit.direction.id === boardVisit.direction.id;
+          const stopName = visit.stop.id !== boardVisit.stop.id && localize(visit.stop, 'name');
           return (
             <RadioRow
               key={visit.key}
-              aria-label={joinPhrases(i18n, [describeRoute(i18n, visit.route), title])}
+              aria-label={joinPhrases(i18n, [describeRoute(i18n, visit.route), title, stopName])}
               leading={<RouteBadge route={visit.route} />}
               title={title}
+              description={stopName}
               trailing={isSelected && <Icon name="check" color="primary" />}
               isSelected={isSelected}
               onPress={() => onSelect(visit)}
@@ -40,7 +43,8 @@ function RouteOptions({ heading, visits, selectedDirectionId, onSelect }) {
 }
 
 /** A direction that does not call at the stop of `boardVisit` is boarded at its nearest stop. */
-export function RoutePicker({ boardVisit: { direction, stop }, onSelect, onClose }) {
+export function RoutePicker({ boardVisit, onSelect, onClose }) {
+  const { stop } = boardVisit;
   const { t } = useTranslation();
   const localize = useLocalize();
   const visits = listNearestVisits(useNetwork(), stop);
@@ -49,13 +53,13 @@ export function RoutePicker({ boardVisit: { direction, stop }, onSelect, onClose
       <RouteOptions
         heading={t('reminderSetup.fromStop', { stop: localize(stop, 'name') })}
         visits={visits.filter((visit) => visit.stop.id === stop.id)}
-        selectedDirectionId={direction.id}
+        boardVisit={boardVisit}
         onSelect={onSelect}
       />
       <RouteOptions
         heading={t('reminderSetup.otherRoutes')}
         visits={visits.filter((visit) => visit.stop.id !== stop.id)}
-        selectedDirectionId={direction.id}
+        boardVisit={boardVisit}
         onSelect={onSelect}
       />
     </Sheet>

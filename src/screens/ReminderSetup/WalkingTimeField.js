@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   input: {
-    width: 72,
+    width: 84,
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
     borderRadius: RADIUS.tile,

@@ -1,5 +1,6 @@
 import { scenes as arrivalScenes } from './arrivals.js';
 import { scenes as campusScenes } from './campus.js';
+import { scenes as reminderSetupScenes } from './reminderSetup.js';
 import { scenes as reminderScenes } from './reminders.js';
 import { scenes as routeScenes } from './routes.js';
 import { scenes as searchScenes } from './search.js';
@@ -12,6 +13,7 @@ export const SCENES = [
   ...arrivalScenes,
   ...routeScenes,
   ...searchScenes,
+  ...reminderSetupScenes,
   ...reminderScenes,
   ...campusScenes,
 ];

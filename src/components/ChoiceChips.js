@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { SPACING } from '../styles/tokens';
+
+/** A choice of one among a few `options`, which are { value, label }. */
+export function ChoiceChips({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.row}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Button
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            label={option.label}
+            variant={isSelected ? 'tonal' : 'outlined'}
+            icon={isSelected ? 'check' : undefined}
+            isCompact
+            onPress={() => onChange(option.value)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});
