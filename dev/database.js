@@ -30,7 +30,9 @@ function getLocalServerUrl({ PGHOST, PGPORT, PGUSER }) {
 
 function getServerUrl() {
   const env = loadEnvironment();
-  return parseConfig({ DATABASE_URL: env.DATABASE_URL || getLocalServerUrl(env) }).databaseUrl;
+  const { databaseUrl } = parseConfig({ DATABASE_URL: env.DATABASE_URL || getLocalServerUrl(env) });
+  // `URL` rejects the empty host in "postgres://user@/name?host=/socket". The parameter still wins.
+  return databaseUrl.replace('@/', '@localhost/');
 }
 
 async function withServer(runQueries) {

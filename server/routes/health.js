@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 const STALE_SNAPSHOT_ERROR = {
   code: 'database_unavailable',
-  message: 'The last read of the database failed. Riders get the data of fetchedAt.',
+  message: 'The last refresh from the database failed. Riders get the data of fetchedAt.',
 };
 
 export function createHealthRouter({ getSnapshot }) {
