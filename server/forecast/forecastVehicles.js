@@ -1,56 +1,88 @@
 import { MINUTE_MS } from '@yau-lok/domain';
 
-import { createUsualTravelTime } from './usualTravelTime.js';
-import { getNextStopIndex, STOP_RADIUS_METERS } from '../tracking/networkIndex.js';
+import { planDepartures } from './departures.js';
+import { buildDirectionModel } from './directionModel.js';
+import { forecastActiveTrip, forecastPlannedTrip } from './forecastTrips.js';
+import { groupBy } from '../import/collections.js';
+import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
 
-const LAYOVER_MS = 2 * MINUTE_MS;
-const MAX_STANDING_MS = 15 * MINUTE_MS;
+// From further out, the timetable says as much about a departure as the vehicle does.
+const MAX_INBOUND_MS = 20 * MINUTE_MS;
+// A waiting vehicle that no report has matched for this long has driven away from the terminus.
+const MAX_UNMATCHED_MS = 2 * MINUTE_MS;
 
-function forecastTrip(context, { direction, progressMeters, timeMs }) {
-  const getTravelTimeMs = createUsualTravelTime({ ...context, direction });
-  const estimates = direction.stopProgressMeters
-    .map((stopMeters, stopIndex) => {
-      const toMeters = Math.max(progressMeters, stopMeters - STOP_RADIUS_METERS);
-      const arrivalMs = Math.round(timeMs + getTravelTimeMs(progressMeters, toMeters));
-      return { stopIndex, estimatedAtMs: Math.max(context.nowMs, arrivalMs) };
-    })
-    .slice(getNextStopIndex(direction, progressMeters));
-  const departureMs = Math.round(
-    timeMs - getTravelTimeMs(direction.departureMeters, progressMeters)
-  );
-  return { directionId: direction.id, departureMs, estimates };
+function toActiveVehicle({ trip, motion }) {
+  return { trajectory: toTrajectory(trip), isStanding: motion.movedAtMs < trip.endedAtMs };
 }
 
-function forecastDeparture(context, { directionId, arrivedAtMs }) {
-  const direction = context.networkIndex.directionsById.get(directionId);
-  const timeMs = Math.max(context.nowMs, arrivedAtMs + LAYOVER_MS);
-  const start = { direction, progressMeters: direction.departureMeters, timeMs };
-  return { ...forecastTrip(context, start), hasDeparted: false };
+function toWaitingVehicle({ vehicleId, trip }, nowMs) {
+  return {
+    vehicleId,
+    tripId: trip.id,
+    directionId: trip.directionId,
+    arrivedAtMs: trip.layoverStartedAtMs ?? trip.createdAtMs,
+    isArrivalKnown: trip.layoverStartedAtMs !== null,
+    earliestMs: nowMs,
+  };
 }
 
-function forecastVehicle(context, { vehicleId, trip, motion }) {
-  const { id: tripId, directionId, progressMeters, endedAtMs: timeMs } = trip;
-  if (!trip.hasDeparted) {
-    const arrivedAtMs = trip.layoverStartedAtMs ?? motion.movedAtMs;
-    return [{ vehicleId, tripId, ...forecastDeparture(context, { directionId, arrivedAtMs }) }];
-  }
-  const direction = context.networkIndex.directionsById.get(directionId);
-  const forecast = forecastTrip(context, { direction, progressMeters, timeMs });
-  const departureMs = trip.departedAtMs ?? forecast.departureMs;
-  const current = { vehicleId, tripId, ...forecast, departureMs, hasDeparted: true };
-  if (direction.nextDirectionId === null) return [current];
-  const next = forecastDeparture(context, {
-    directionId: direction.nextDirectionId,
-    arrivedAtMs: current.estimates.at(-1).estimatedAtMs,
-  });
-  return [current, { vehicleId, tripId: null, ...next }];
+function toInboundVehicle({ directionsById }, { forecast, arrivalMs }, nowMs) {
+  return {
+    vehicleId: forecast.vehicleId,
+    tripId: null,
+    directionId: directionsById.get(forecast.directionId).nextDirectionId,
+    arrivedAtMs: arrivalMs,
+    isArrivalKnown: true,
+    earliestMs: Math.max(nowMs, forecast.estimates.at(-1).estimatedAtMs),
+  };
 }
 
-/** Forecasts each vehicle's current trip, and then its next departure from the terminus. */
+function createModelLookup({ networkIndex, history, nowMs }, activeVehicles) {
+  const trajectories = activeVehicles.map(({ trajectory }) => trajectory);
+  const trajectoriesByDirectionId = groupBy(trajectories, ({ directionId }) => directionId);
+  const models = new Map();
+  return (directionId) => {
+    if (!models.has(directionId)) {
+      const direction = networkIndex.directionsById.get(directionId);
+      const activeTrajectories = trajectoriesByDirectionId.get(directionId) ?? [];
+      const options = { networkIndex, history, direction, activeTrajectories, nowMs };
+      models.set(directionId, buildDirectionModel(options));
+    }
+    return models.get(directionId);
+  };
+}
+
+/**
+ * Returns { vehicleId, tripId, directionId, departureMs, hasDeparted, estimates } for each trip
+ * under way, and then for each vehicle's next departure. `estimates` has { stopIndex, estimatedAtMs }
+ * for the stops not yet left. `tripId` is null until the vehicle has reached the terminus.
+ */
 export function forecastVehicles({ networkIndex, history, vehicleStates, nowMs }) {
-  return vehicleStates
-    .filter((state) => state.trip !== null && isOnDuty(networkIndex, state, nowMs))
-    .filter(({ motion }) => nowMs - motion.movedAtMs <= MAX_STANDING_MS)
-    .flatMap((state) => forecastVehicle({ networkIndex, history, nowMs }, state));
+  const states = vehicleStates.filter(
+    (state) => state.trip && isOnDuty(networkIndex, state, nowMs)
+  );
+  const activeVehicles = states.filter(({ trip }) => trip.hasDeparted).map(toActiveVehicle);
+  const getModel = createModelLookup({ networkIndex, history, nowMs }, activeVehicles);
+  const activeTrips = activeVehicles
+    .map((vehicle) => forecastActiveTrip(getModel(vehicle.trajectory.directionId), vehicle))
+    .filter((trip) => trip !== null);
+
+  const waitingVehicles = states
+    .filter(({ trip }) => !trip.hasDeparted)
+    .filter(({ trip, reportedAtMs }) => reportedAtMs - trip.endedAtMs <= MAX_UNMATCHED_MS)
+    .map((state) => toWaitingVehicle(state, nowMs));
+  const inboundVehicles = activeTrips
+    .filter(({ arrivalMs }) => arrivalMs - nowMs <= MAX_INBOUND_MS)
+    .map((trip) => toInboundVehicle(networkIndex, trip, nowMs))
+    .filter(({ directionId }) => directionId !== null);
+  const queues = groupBy(
+    [...waitingVehicles, ...inboundVehicles],
+    ({ directionId }) => directionId
+  );
+  const plannedForecasts = [...queues].flatMap(([directionId, vehicles]) => {
+    const model = getModel(directionId);
+    return planDepartures(model, vehicles).map((plan) => forecastPlannedTrip(model, plan));
+  });
+  return [...activeTrips.map(({ forecast }) => forecast), ...plannedForecasts];
 }

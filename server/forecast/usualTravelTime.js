@@ -1,28 +1,38 @@
-import { listPastTrajectories } from './history.js';
-import { getScheduledOffsetMs, getStopOffsetsSeconds } from './schedule.js';
-import { getWeightedMedian } from './statistics.js';
-import { getCrossingTimeMs } from '../tracking/trajectory.js';
+import { HOUR_MS } from '@yau-lok/domain';
+
+import { countEndedBy, listPastTrajectories } from './history.js';
+import { getScheduledDurationMs, getStopOffsetsSeconds } from './schedule.js';
+import { getMedian, sortSamples } from './statistics.js';
+import { coversSpan, getDurationMs } from '../tracking/trajectory.js';
 
 const MIN_TRIP_COUNT = 5;
-const MAX_TRIP_COUNT = 40;
+const MAX_TRIP_COUNT = 21;
+// A jam that is still going on must not become the usual travel time.
+const MIN_AGE_MS = 2 * HOUR_MS;
 
-/** Returns `getUsualTravelTimeMs(fromMeters, toMeters)`: learned, or else the timetable's. */
+function sampleEvenly(trajectories, nowMs) {
+  const availableCount = countEndedBy(trajectories, nowMs - MIN_AGE_MS);
+  const sampleCount = Math.min(availableCount, MAX_TRIP_COUNT);
+  return Array.from(
+    { length: sampleCount },
+    (_, index) => trajectories[Math.floor((index * availableCount) / sampleCount)]
+  );
+}
+
+/**
+ * Returns `getUsualTravelTimeMs(fromMeters, toMeters)`: the median over all hours of the history,
+ * or the timetable's run time where there is too little of it.
+ */
 export function createUsualTravelTime({ networkIndex, history, direction, nowMs }) {
-  const trajectories = listPastTrajectories(history, direction).slice(-MAX_TRIP_COUNT);
+  const trajectories = sampleEvenly(listPastTrajectories(history, direction), nowMs);
   const stopOffsetsSeconds = getStopOffsetsSeconds(networkIndex, direction, nowMs);
   return (fromMeters, toMeters) => {
+    const span = { fromMeters, toMeters };
     const samples = trajectories
-      .filter(
-        ({ startMeters, progressMeters }) => startMeters <= fromMeters && toMeters <= progressMeters
-      )
-      .map((trajectory) => ({
-        value: getCrossingTimeMs(trajectory, toMeters) - getCrossingTimeMs(trajectory, fromMeters),
-        weight: 1,
-      }));
-    if (samples.length >= MIN_TRIP_COUNT) return getWeightedMedian(samples);
-    return (
-      getScheduledOffsetMs(direction, stopOffsetsSeconds, toMeters) -
-      getScheduledOffsetMs(direction, stopOffsetsSeconds, fromMeters)
-    );
+      .filter((trajectory) => coversSpan(trajectory, span))
+      .map((trajectory) => ({ value: getDurationMs(trajectory, span), weight: 1 }));
+    return samples.length >= MIN_TRIP_COUNT
+      ? getMedian(sortSamples(samples))
+      : getScheduledDurationMs(direction, stopOffsetsSeconds, span);
   };
 }

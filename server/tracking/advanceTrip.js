@@ -19,8 +19,9 @@ function advanceWaitingTrip(networkIndex, trip, move) {
   const { departureMeters } = networkIndex.directionsById.get(trip.directionId);
   if (move.progressMeters - move.accuracyMeters <= departureMeters) {
     const progressMeters = Math.min(move.progressMeters, departureMeters);
+    const recording = createRecording(progressMeters, move.timeMs);
     return {
-      trip: { ...trip, ...createRecording(progressMeters, move.timeMs) },
+      trip: { ...trip, ...recording, hasDeparted: false, departedAtMs: null },
       completedTrips: [],
     };
   }
@@ -66,11 +67,14 @@ function completeTrip(networkIndex, trip, move) {
  * rounded the terminus. Returns { trip, completedTrips }.
  */
 export function advanceTrip(networkIndex, trip, move) {
-  if (!trip.hasDeparted) return advanceWaitingTrip(networkIndex, trip, move);
+  const { departureMeters, arrivalMeters } = networkIndex.directionsById.get(trip.directionId);
+  // A vehicle that is back at the first stop was only manoeuvring in the terminus.
+  if (!trip.hasDeparted || move.progressMeters <= departureMeters) {
+    return advanceWaitingTrip(networkIndex, trip, move);
+  }
   if (move.progressMeters <= trip.progressMeters) {
     return { trip: { ...trip, endedAtMs: move.timeMs }, completedTrips: [] };
   }
-  const { arrivalMeters } = networkIndex.directionsById.get(trip.directionId);
   if (move.progressMeters >= arrivalMeters) return completeTrip(networkIndex, trip, move);
   return {
     trip: extendTrip(trip, move.progressMeters, createInterpolator(trip, move)),

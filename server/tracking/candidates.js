@@ -8,7 +8,7 @@ const MAX_CANDIDATES = 6;
 const OUTLIER_COST = 5;
 const RESTART_COST = 12;
 const DECISIVE_COST = 2;
-const COST_DECIMALS = 2;
+const COST_PRECISION = 100;
 
 const MISMATCH_METERS_PER_COST = 20;
 // The longer the interval between two reports, the more the road can bend between them.
@@ -19,16 +19,28 @@ function getLinePosition({ directionsById }, { directionId, progressMeters }) {
   return getPositionAlongLine(directionsById.get(directionId).line, progressMeters);
 }
 
-function getTransitionCost(networkIndex, from, to) {
-  const routeMeters = getRouteDistanceMeters(networkIndex, from, to);
-  const elapsedMs = to.matchedAtMs - from.matchedAtMs;
-  if (!isPlausibleMove(routeMeters, elapsedMs)) return Infinity;
-  const straightMeters = getDistanceMeters(
-    getLinePosition(networkIndex, from),
-    getLinePosition(networkIndex, to)
-  );
-  const bendMeters = routeMeters > 0 ? (BEND_METERS_PER_SECOND * elapsedMs) / SECOND_MS : 0;
-  return Math.abs(routeMeters - straightMeters) / (MISMATCH_METERS_PER_COST + bendMeters);
+/** Returns the cost of the cheapest path from any of `candidates` to `observation`. */
+function getPathCost(networkIndex, candidates, observation) {
+  const position = getLinePosition(networkIndex, observation);
+  let pathCost = RESTART_COST;
+  for (const candidate of candidates) {
+    if (candidate.cost >= pathCost) break;
+    const routeMeters = getRouteDistanceMeters(networkIndex, candidate, observation);
+    const elapsedMs = observation.matchedAtMs - candidate.matchedAtMs;
+    if (!isPlausibleMove(routeMeters, elapsedMs)) continue;
+    const straightMeters = getDistanceMeters(getLinePosition(networkIndex, candidate), position);
+    const bendMeters = routeMeters > 0 ? (BEND_METERS_PER_SECOND * elapsedMs) / SECOND_MS : 0;
+    const mismatchCost =
+      Math.abs(routeMeters - straightMeters) / (MISMATCH_METERS_PER_COST + bendMeters);
+    pathCost = Math.min(pathCost, candidate.cost + mismatchCost);
+  }
+  return pathCost;
+}
+
+function addCost({ directionId, progressMeters, matchedAtMs, cost }, extraCost) {
+  // Rounding keeps the stored state short.
+  const roundedCost = Math.round((cost + extraCost) * COST_PRECISION) / COST_PRECISION;
+  return { directionId, progressMeters, matchedAtMs, cost: roundedCost };
 }
 
 /**
@@ -36,23 +48,14 @@ function getTransitionCost(networkIndex, from, to) {
  * unchanged, on the hypothesis that the report is an outlier.
  */
 export function updateCandidates(networkIndex, candidates, observations) {
-  const extended = observations.map((observation) => {
-    const pathCosts = candidates.map(
-      (candidate) => candidate.cost + getTransitionCost(networkIndex, candidate, observation)
-    );
-    return { ...observation, cost: observation.cost + Math.min(RESTART_COST, ...pathCosts) };
-  });
-  const unchanged = candidates.map((candidate) => ({
-    ...candidate,
-    cost: candidate.cost + OUTLIER_COST,
-  }));
+  const extended = observations.map((observation) =>
+    addCost(observation, getPathCost(networkIndex, candidates, observation))
+  );
+  const unchanged = candidates.map((candidate) => addCost(candidate, OUTLIER_COST));
   const ranked = [...extended, ...unchanged].sort((first, second) => first.cost - second.cost);
   return ranked
     .slice(0, MAX_CANDIDATES)
-    .map((candidate) => ({
-      ...candidate,
-      cost: Number((candidate.cost - ranked[0].cost).toFixed(COST_DECIMALS)),
-    }))
+    .map((candidate) => addCost(candidate, -ranked[0].cost))
     .filter(({ cost }) => cost < RESTART_COST);
 }
 
@@ -62,11 +65,10 @@ export function listLikelyCandidates(candidates) {
 }
 
 /**
- * Tells whether likely candidates disagree on where the vehicle is. Directions that do not connect
+ * Tells whether candidates disagree on where the vehicle is. Directions that do not connect
  * are variants of one another: they can tie for a whole trip, so the first of them stands.
  */
-export function isAmbiguous(networkIndex, candidates) {
-  const [best, ...others] = listLikelyCandidates(candidates);
+export function isAmbiguous(networkIndex, [best, ...others]) {
   return others.some((other) => {
     const distanceMeters = Math.abs(getRouteDistanceMeters(networkIndex, best, other));
     return Number.isFinite(distanceMeters) && distanceMeters > MIN_RIVAL_METERS;

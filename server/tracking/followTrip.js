@@ -8,7 +8,8 @@ import { createTrip } from './trip.js';
 // Crossing times are interpolated unless both limits are exceeded between two matches.
 const MAX_UNOBSERVED_MS = 2.5 * MINUTE_MS;
 const MAX_UNOBSERVED_METERS = 400;
-const MAX_RECORDED_DETOUR_MS = MINUTE_MS;
+// Drivers skip a block when nobody needs its stop. That is part of the travel time riders see.
+const MAX_SHORTCUT_METERS = 1000;
 // A shorter record is more likely to be a wrong match than a trip.
 const MIN_RECORDED_METERS = 500;
 
@@ -19,13 +20,12 @@ export function interruptTrip(trip) {
     : [];
 }
 
-function isContinuation(networkIndex, { trip, reportedAtMs }, match) {
+function isContinuation(networkIndex, trip, match, maxShortcutMeters) {
   const distanceMeters = getRouteDistanceMeters(networkIndex, trip, match);
   const elapsedMs = match.matchedAtMs - trip.endedAtMs;
-  const isUnobserved =
-    elapsedMs > MAX_UNOBSERVED_MS || reportedAtMs - trip.endedAtMs > MAX_RECORDED_DETOUR_MS;
-  if (isUnobserved && distanceMeters > MAX_UNOBSERVED_METERS) return false;
-  return isPlausibleMove(distanceMeters, elapsedMs);
+  if (elapsedMs > MAX_UNOBSERVED_MS && distanceMeters > MAX_UNOBSERVED_METERS) return false;
+  const isShortcut = distanceMeters > 0 && distanceMeters <= maxShortcutMeters;
+  return isShortcut || isPlausibleMove(distanceMeters, elapsedMs);
 }
 
 function restartTrip(networkIndex, { vehicleId, trip }, match) {
@@ -41,9 +41,9 @@ function restartTrip(networkIndex, { vehicleId, trip }, match) {
     trip.directionId === newTrip?.directionId &&
     trip.progressMeters - newTrip.progressMeters < MIN_RECORDED_METERS;
   if (!isSameJourney) return newTrip;
-  const { id, layoverStartedAtMs } = trip;
+  const { id, createdAtMs, layoverStartedAtMs } = trip;
   const departedAtMs = newTrip.hasDeparted ? trip.departedAtMs : null;
-  return { ...newTrip, id, layoverStartedAtMs, departedAtMs };
+  return { ...newTrip, id, createdAtMs, layoverStartedAtMs, departedAtMs };
 }
 
 /**
@@ -55,7 +55,11 @@ export function followTrip({ networkIndex, state, candidates, fix }) {
   const { trip, motion } = state;
   const likelyCandidates = listLikelyCandidates(candidates);
   const matches = likelyCandidates.filter(({ matchedAtMs }) => matchedAtMs === fix.reportedAtMs);
-  const continuation = trip && matches.find((match) => isContinuation(networkIndex, state, match));
+  const isDecided =
+    matches.length === likelyCandidates.length && !isAmbiguous(networkIndex, matches);
+  const maxShortcutMeters = isDecided ? MAX_SHORTCUT_METERS : 0;
+  const continuation =
+    trip && matches.find((match) => isContinuation(networkIndex, trip, match, maxShortcutMeters));
   if (continuation) {
     const distanceMeters = getRouteDistanceMeters(networkIndex, trip, continuation);
     return advanceTrip(networkIndex, trip, {
@@ -65,9 +69,7 @@ export function followTrip({ networkIndex, state, candidates, fix }) {
       wasStanding: motion?.movedAtMs < trip.endedAtMs,
     });
   }
-  if (matches.length === 0 || isAmbiguous(networkIndex, candidates)) {
-    return { trip, completedTrips: [] };
-  }
+  if (!isDecided) return { trip, completedTrips: [] };
   return {
     trip: restartTrip(networkIndex, state, matches[0]),
     completedTrips: interruptTrip(trip),

@@ -4,7 +4,7 @@ import { updateCandidates } from './candidates.js';
 import { followTrip, interruptTrip } from './followTrip.js';
 import { updateMotion } from './motion.js';
 import { listObservations } from './observations.js';
-import { createVehicleState, isStateCurrent } from './vehicleState.js';
+import { createVehicleState, isStateCurrent, markOffDuty } from './vehicleState.js';
 
 const MAX_ACCURACY_METERS = 100;
 const MAX_DETOUR_METERS = 1000;
@@ -23,7 +23,7 @@ function toFix({ lat, lon, reportedAtMs, heading, accuracyMeters }) {
 function matchOffRouteFix(route, state, fix) {
   const { lat, lon, reportedAtMs } = fix;
   const offRouteSinceMs = state.offRouteSinceMs ?? reportedAtMs;
-  const offDutyState = { ...state, reportedAtMs, offRouteSinceMs, position: null, motion: null };
+  const offDutyState = markOffDuty({ ...state, reportedAtMs, offRouteSinceMs });
   if (reportedAtMs - offRouteSinceMs >= MAX_DETOUR_MS) {
     return {
       state: { ...offDutyState, candidates: [], trip: null },
@@ -42,7 +42,7 @@ function matchOffRouteFix(route, state, fix) {
 function matchFix({ networkIndex, route, state, fix }) {
   const { lat, lon, reportedAtMs } = fix;
   const motion = updateMotion(state.motion, fix);
-  const observations = listObservations(route, { ...fix, isMoving: motion !== state.motion });
+  const observations = listObservations(route, fix, { isMoving: motion !== state.motion });
   if (observations.length === 0) return matchOffRouteFix(route, state, fix);
   const candidates = updateCandidates(networkIndex, state.candidates, observations);
   const { trip, completedTrips } = followTrip({ networkIndex, state, candidates, fix });

@@ -1,6 +1,8 @@
 import { createRouteLine, getDistanceMeters, getPositionAlongLine } from '@yau-lok/domain';
 import { hash } from 'node:crypto';
 
+import { indexBy } from '../import/collections.js';
+
 /** A vehicle is at a stop from this far before it until this far past it, along the line. */
 export const STOP_RADIUS_METERS = 30;
 const MAX_TRANSFER_METERS = 1000;
@@ -55,8 +57,9 @@ export function indexNetwork(network) {
   const routes = network.routes.map(indexRoute);
   const directions = routes.flatMap((route) => route.directions);
   return {
-    routesById: new Map(routes.map((route) => [route.id, route])),
-    directionsById: new Map(directions.map((direction) => [direction.id, direction])),
+    routesById: indexBy(routes, ({ id }) => id),
+    directionsById: indexBy(directions, ({ id }) => id),
+    stopsById: indexBy(network.stops, ({ id }) => id),
     timetables: network.timetables,
   };
 }

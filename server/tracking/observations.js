@@ -24,12 +24,12 @@ function getHeadingCost(reportedHeading, lineHeading) {
  * Returns one { directionId, progressMeters, matchedAtMs, cost } for each pass of the route near
  * `fix`. The cost says how badly that pass explains the fix.
  */
-export function listObservations(route, fix) {
+export function listObservations(route, fix, { isMoving }) {
   const toleranceMeters = Math.max(ROAD_WIDTH_METERS, fix.accuracyMeters);
 
   function getCost({ offsetMeters, heading }) {
     // The fixes of a standing vehicle repeat one error, so they add no evidence.
-    if (!fix.isMoving) return 0;
+    if (!isMoving) return 0;
     const offsetCost = Math.max(0, offsetMeters - toleranceMeters) / OFFSET_METERS_PER_COST;
     return offsetCost + getHeadingCost(fix.heading, heading);
   }

@@ -12,6 +12,7 @@ export function createTrip({ vehicleId, direction, progressMeters, timeMs }) {
     directionId: direction.id,
     lineId: direction.lineId,
     hasDeparted: progressMeters > direction.departureMeters,
+    createdAtMs: timeMs,
     layoverStartedAtMs: null,
     departedAtMs: null,
     ...createRecording(progressMeters, timeMs),

@@ -18,6 +18,11 @@ export function createVehicleState(vehicleId, route) {
   };
 }
 
+/** Removes every coordinate from a state. The trip stays, in case the vehicle resumes it. */
+export function markOffDuty(state) {
+  return { ...state, position: null, motion: null };
+}
+
 /** Tells whether a state is recent and was matched on the route's present lines and stops. */
 export function isStateCurrent({ routesById }, state, nowMs) {
   return (

@@ -1,0 +1,85 @@
+import { SECOND_MS } from '@yau-lok/domain';
+
+import {
+  getMeanAbsoluteDeviation,
+  getQuantile,
+  getWinsorizedMean,
+  sortSamples,
+} from './statistics.js';
+import { STOP_RADIUS_METERS } from '../tracking/networkIndex.js';
+import { coversSpan, getCrossingTimeMs } from '../tracking/trajectory.js';
+
+// A link is the span { fromMeters, toMeters } from one arrival to the next, so it starts with a dwell.
+const MIN_SAMPLE_COUNT = 3;
+const MAX_DEVIATION_MS = 25 * SECOND_MS;
+const SAME_VEHICLE_FACTOR = 3;
+const MIN_HOLD_SAMPLE_COUNT = 8;
+const FASTEST_QUANTILE = 0.1;
+const SHORTER_DWELL_FACTOR = 0.1;
+
+/** Returns the span that leads to each stop. That of the first stop is empty. */
+export function listLinkSpans({ stopProgressMeters, departureMeters }) {
+  return stopProgressMeters
+    .map((stopMeters) => Math.max(departureMeters, stopMeters - STOP_RADIUS_METERS))
+    .map((toMeters, index, ends) => ({ fromMeters: ends[index - 1] ?? toMeters, toMeters }));
+}
+
+function toSample({ trajectory, weight, nominalDepartureMs }, { fromMeters, toMeters }) {
+  const exitedAtMs = getCrossingTimeMs(trajectory, toMeters);
+  const value = exitedAtMs - getCrossingTimeMs(trajectory, fromMeters);
+  return { value, weight, trajectory, exitedAtMs, nominalDepartureMs };
+}
+
+// Times the sample from when its trip had stood as long as this vehicle. One that had already left
+// by then says less.
+function applyDwell(sample, dwell) {
+  const { trajectory, exitedAtMs, weight } = sample;
+  if (!coversSpan(trajectory, dwell)) return sample;
+  const sameMomentMs = getCrossingTimeMs(trajectory, dwell.fromMeters) + dwell.durationMs;
+  const leftAtMs = Math.min(exitedAtMs, getCrossingTimeMs(trajectory, dwell.toMeters));
+  return leftAtMs >= sameMomentMs
+    ? { ...sample, value: exitedAtMs - sameMomentMs }
+    : { ...sample, value: exitedAtMs - leftAtMs, weight: weight * SHORTER_DWELL_FACTOR };
+}
+
+// Where early vehicles wait for the timetable, the clock time at the end of the link varies less
+// than the link's duration.
+function findHold(samples) {
+  const offsets = samples
+    .filter(({ nominalDepartureMs }) => nominalDepartureMs !== null)
+    .map(({ exitedAtMs, nominalDepartureMs, weight }) => ({
+      value: exitedAtMs - nominalDepartureMs,
+      weight,
+    }));
+  if (offsets.length < MIN_HOLD_SAMPLE_COUNT) return null;
+  sortSamples(offsets);
+  if (getMeanAbsoluteDeviation(offsets) >= getMeanAbsoluteDeviation(samples)) return null;
+  return {
+    exitOffsetMs: getWinsorizedMean(offsets, MAX_DEVIATION_MS),
+    minDurationMs: getQuantile(samples, FASTEST_QUANTILE),
+    maxDurationMs: samples.at(-1).value,
+  };
+}
+
+/**
+ * Returns `span` with the durations of the similar trips over it, and its timetable hold if it has
+ * one. `dwell` is the span in which the vehicle is standing, with the `durationMs` so far.
+ */
+export function learnLink(similarTrips, span, dwell = null) {
+  const samples = similarTrips
+    .filter(({ trajectory }) => coversSpan(trajectory, span))
+    .map((trip) => toSample(trip, span))
+    .map((sample) => (dwell === null ? sample : applyDwell(sample, dwell)));
+  sortSamples(samples);
+  return { fromMeters: span.fromMeters, toMeters: span.toMeters, samples, hold: findHold(samples) };
+}
+
+/** Returns the time that a vehicle usually takes over `link`, or null with too little history. */
+export function getLearnedDurationMs({ samples }, vehicleId) {
+  if (samples.length < MIN_SAMPLE_COUNT) return null;
+  const vehicleSamples = samples.map(({ value, weight, trajectory }) => ({
+    value,
+    weight: trajectory.vehicleId === vehicleId ? weight * SAME_VEHICLE_FACTOR : weight,
+  }));
+  return getWinsorizedMean(vehicleSamples, MAX_DEVIATION_MS);
+}

@@ -1,0 +1,54 @@
+import { DAY_MS, getCampusDate, getDayType, HOUR_MS } from '@yau-lok/domain';
+
+import { findNominalDepartureMs, getCampusMidnightMs } from './schedule.js';
+
+const SIMILAR_TRIP_COUNT = 24;
+const BASE_WEIGHT = 0.05;
+const TIME_OF_DAY_SCALE_MS = HOUR_MS;
+const RECENCY_SCALE_MS = HOUR_MS;
+const AGE_SCALE_MS = 10 * DAY_MS;
+const OTHER_DAY_TYPE_FACTOR = 0.25;
+
+function createWeightFunction(timetables, nowMs) {
+  const dayTypesByMidnightMs = new Map();
+
+  function describeTime(timeMs) {
+    const midnightMs = getCampusMidnightMs(timetables, timeMs);
+    if (!dayTypesByMidnightMs.has(midnightMs)) {
+      const date = getCampusDate(timetables, timeMs);
+      dayTypesByMidnightMs.set(midnightMs, getDayType(timetables, date));
+    }
+    return { timeOfDayMs: timeMs - midnightMs, dayType: dayTypesByMidnightMs.get(midnightMs) };
+  }
+
+  const now = describeTime(nowMs);
+  return ({ startedAtMs, endedAtMs }) => {
+    const midpointMs = Math.round((startedAtMs + endedAtMs) / 2);
+    const { timeOfDayMs, dayType } = describeTime(midpointMs);
+    const clockDistanceMs = Math.abs(timeOfDayMs - now.timeOfDayMs);
+    const ageMs = Math.abs(nowMs - midpointMs);
+    const similarity =
+      BASE_WEIGHT +
+      Math.exp(-Math.min(clockDistanceMs, DAY_MS - clockDistanceMs) / TIME_OF_DAY_SCALE_MS) +
+      Math.exp(-ageMs / RECENCY_SCALE_MS);
+    const dayTypeFactor = dayType === now.dayType ? 1 : OTHER_DAY_TYPE_FACTOR;
+    return similarity * dayTypeFactor * Math.exp(-ageMs / AGE_SCALE_MS);
+  };
+}
+
+/**
+ * Returns the past trips that say most about a trip at `nowMs`, as { trajectory, weight,
+ * nominalDepartureMs }: the latest ones, and those at the same time on the same type of day.
+ */
+export function selectSimilarTrips({ networkIndex, direction, trajectories, nowMs }) {
+  const getWeight = createWeightFunction(networkIndex.timetables, nowMs);
+  return trajectories
+    .map((trajectory) => ({ trajectory, weight: getWeight(trajectory) }))
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, SIMILAR_TRIP_COUNT)
+    .map(({ trajectory, weight }) => ({
+      trajectory,
+      weight,
+      nominalDepartureMs: findNominalDepartureMs(networkIndex, direction, trajectory.departedAtMs),
+    }));
+}

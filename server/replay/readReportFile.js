@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
+
+import { assertNoProblems } from '../import/ImportError.js';
+import { fields } from '../import/gtfs/fieldSchemas.js';
+import { assertSizeLimit, getFileSizeBytes } from '../import/inputFiles.js';
+import { parseSheet } from '../import/parseSheet.js';
+import { validateRow } from '../import/validateRow.js';
+
+const MAX_FILE_MEGABYTES = 200;
+const MAX_LINE_COUNT = 2_000_000;
+
+const REPORT_SCHEMA = z.object({
+  vehicleId: fields.id,
+  routeId: fields.id.optional(),
+  reportedAt: z.iso.datetime({ offset: true, error: 'is not an ISO 8601 time with a UTC offset' }),
+  lat: fields.latitude,
+  lon: fields.longitude,
+  heading: z.coerce.number('is not a number').optional(),
+  accuracy: fields.nonNegativeNumber.optional(),
+});
+
+function toReport({ vehicleId, routeId = null, reportedAt, lat, lon, heading, accuracy = null }) {
+  return {
+    vehicleId,
+    routeId,
+    reportedAtMs: Date.parse(reportedAt),
+    lat,
+    lon,
+    // Trackers send -1 for an unknown heading.
+    heading: heading >= 0 ? heading : null,
+    accuracyMeters: accuracy,
+  };
+}
+
+/** Reads a CSV file of reports. Throws an ImportError that names the first bad row. */
+export async function readReportFile(path) {
+  const sizeBytes = await getFileSizeBytes(path);
+  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_FILE_MEGABYTES });
+  const [header, ...rows] = parseSheet(path, await readFile(path), {
+    schema: REPORT_SCHEMA,
+    maxLineCount: MAX_LINE_COUNT,
+  });
+  // Files that were joined with `cat` repeat the header.
+  return rows
+    .filter(({ cells }) => cells.some((cell, index) => cell !== header.cells[index]))
+    .map((row) => {
+      const { values, problems } = validateRow(REPORT_SCHEMA, header, row);
+      assertNoProblems(problems);
+      return toReport(values);
+    });
+}
