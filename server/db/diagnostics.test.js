@@ -8,8 +8,9 @@ const EVENT = { name: 'screen_viewed', detail: 'Home', platform: 'ios', appVersi
 let database;
 
 async function countEventsDaysAgo(...dayCounts) {
-  for (const dayCount of dayCounts)
+  for (const dayCount of dayCounts) {
     await countDiagnosticEvent(database.pool, EVENT, NOW_MS - dayCount * DAY_MS);
+  }
 }
 
 beforeAll(async () => {

@@ -13,14 +13,14 @@ function createEventSchema([name, fields]) {
   });
 }
 
-const eventSchema = z.discriminatedUnion(
+export const diagnosticEventSchema = z.discriminatedUnion(
   'name',
   Object.entries(DIAGNOSTIC_EVENTS).map(createEventSchema)
 );
 
 export function createDiagnosticsRouter({ pool, getNowMs }) {
   return Router().post('/diagnostics', async (request, response) => {
-    const { name, platform, appVersion, ...fields } = eventSchema.parse(request.body);
+    const { name, platform, appVersion, ...fields } = diagnosticEventSchema.parse(request.body);
     const detail = Object.values(fields).join(' ');
     await countDiagnosticEvent(pool, { name, detail, platform, appVersion }, getNowMs());
     response.sendStatus(204);

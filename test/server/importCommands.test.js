@@ -121,6 +121,16 @@ test.each([
   expect(await readFile(path, 'utf8')).toMatch(expectedPattern);
 });
 
+test("alert times ignore a clock change in the editor's own time zone", async () => {
+  const csv = 'title,startsAt,endsAt\nTyphoon,2027-03-14 03:00,2027-03-15 06:00';
+  const args = [ADMIN_PATH, 'import-alerts', await writeTemporaryFile('alerts.csv', csv)];
+
+  await startProcess(args, { DATABASE_URL: fixture.database.url, TZ: 'America/Los_Angeles' }).exit;
+
+  const [alert] = await fixture.listRows('service_alerts');
+  expect(alert.starts_at.toISOString()).toBe('2027-03-13T19:00:00.000Z');
+});
+
 test('an export without a path writes to standard output', async () => {
   expect((await runCommand('export-alerts')).stdout).toContain('title,description,startsAt');
 });

@@ -10,8 +10,9 @@ export function setUpTemporaryFiles() {
   /** Writes `files`, contents by file name, to a new directory and returns its path. */
   async function writeDirectory(files) {
     const directory = await mkdtemp(join(rootDirectory, 'files-'));
-    for (const [name, contents] of Object.entries(files))
+    for (const [name, contents] of Object.entries(files)) {
       await writeFile(join(directory, name), contents);
+    }
     return directory;
   }
 

@@ -7,8 +7,9 @@ const DEFAULT_DAY_COUNT = 30;
 
 function parseDayCount(text) {
   const dayCount = Number(text);
-  if (Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= DIAGNOSTICS_RETENTION_DAYS)
+  if (Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= DIAGNOSTICS_RETENTION_DAYS) {
     return dayCount;
+  }
   throw new InvalidArgumentError(`Expected an integer from 1 to ${DIAGNOSTICS_RETENTION_DAYS}.`);
 }
 

@@ -14,6 +14,10 @@ const DATE_FORMATS = [
   ...['d M', 'M d', 'd MMMM', 'MMMM d'].flatMap((prefix) => [`${prefix} yyyy`, `${prefix} yy`]),
 ];
 
+export function isYearSupported(date) {
+  return date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR;
+}
+
 /** Returns each date that `text` can mean, as "yyyy-MM-dd". "1/2/2027" has two readings. */
 export function listDateReadings(text) {
   const spacedText = text
@@ -23,7 +27,7 @@ export function listDateReadings(text) {
   // date-fns accepts fewer digits than a format has, which would read 2027111 as 1 November.
   if (/^\d{1,7}$/.test(spacedText)) return [];
   const dates = DATE_FORMATS.map((dateFormat) => parse(spacedText, dateFormat, REFERENCE_DATE))
-    .filter((date) => date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR)
+    .filter(isYearSupported)
     .map((date) => format(date, 'yyyy-MM-dd'));
   return listUnique(dates);
 }

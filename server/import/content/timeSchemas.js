@@ -1,14 +1,15 @@
-import { TZDate } from '@date-fns/tz';
-import { startOfSecond } from 'date-fns/startOfSecond';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
 import { z } from 'zod';
 
-import { listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
+import { isYearSupported, listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
 import { isMeridiemAmbiguous, parseClockTime, splitClockTimes } from './parseClockTimes.js';
 import { listUnique } from '../collections.js';
 import { rejectValue } from '../schemaHelpers.js';
 
 const MINUTE_SECONDS = 60;
 const HOUR_MINUTES = 60;
+const INVALID_DATE_MESSAGE = `is not a date from ${MIN_YEAR} to ${MAX_YEAR}, such as 2027-02-01`;
 // The time ends the cell, and has a colon or an AM or PM that distinguishes it from a year.
 const TRAILING_TIME_PATTERN =
   /(?:[\sT]|(?<=日))((?:[上下]午 ?)?\d{1,2}(?::[\d:]+(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?))$/i;
@@ -44,25 +45,36 @@ function parseDate(text, context) {
   const readings = listDateReadings(text);
   if (readings.length === 1) return readings[0];
   const message =
-    readings.length === 0
-      ? `is not a date from ${MIN_YEAR} to ${MAX_YEAR}, such as 2027-02-01`
-      : `is ambiguous. Write ${readings.join(' or ')}.`;
+    readings.length === 0 ? INVALID_DATE_MESSAGE : `is ambiguous. Write ${readings.join(' or ')}.`;
   return rejectValue(context, message, text);
 }
 
-function parseInstant(text, timeZone, context) {
-  if (isoInstantSchema.safeParse(text).success) {
-    const date = parseDate(text.split('T')[0], context);
-    return date === z.NEVER ? z.NEVER : startOfSecond(text).toISOString();
-  }
+function parseCampusDateTime(text, timeZone, context) {
   const [dateText, timeText = ''] = text.split(TRAILING_TIME_PATTERN);
   const seconds = parseClockTime(splitClockTimes(timeText).join(' '));
-  if (seconds === null)
+  if (seconds === null) {
     return rejectValue(context, 'is not a date and time, such as 2027-02-01 18:30');
+  }
   const date = parseDate(dateText, context);
   if (date === z.NEVER) return z.NEVER;
-  const [year, month, day] = date.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, day, 0, 0, seconds, timeZone)).toISOString();
+  return new TZDate(convertToUtcMs(Date.parse(date) + seconds * SECOND_MS, timeZone), timeZone);
+}
+
+// A TZDate built from date components can be an hour off near a clock change in the system's zone.
+function convertToUtcMs(wallClockMs, timeZone) {
+  const subtractOffsetAt = (timeMs) =>
+    wallClockMs - tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
+  return subtractOffsetAt(subtractOffsetAt(wallClockMs));
+}
+
+function parseInstant(text, timeZone, context) {
+  const instant = isoInstantSchema.safeParse(text).success
+    ? new TZDate(Date.parse(text), timeZone)
+    : parseCampusDateTime(text, timeZone, context);
+  if (instant === z.NEVER) return z.NEVER;
+  if (!isYearSupported(instant)) return rejectValue(context, INVALID_DATE_MESSAGE);
+  // The database stores whole seconds.
+  return new Date(instant.getTime() - instant.getMilliseconds()).toISOString();
 }
 
 /** Parses a list of times into sorted, distinct "HH:mm" strings. */

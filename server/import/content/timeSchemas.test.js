@@ -106,6 +106,16 @@ describe('dates with times', () => {
     expect(instantSchema.parse(text)).toBe('2027-01-25T10:00:00.000Z');
   });
 
+  test('refuses a time that runs past the last supported year', () => {
+    expect(() => instantSchema.parse('2099-12-31 27:59')).toThrow('from 2000 to 2099');
+  });
+
+  test('uses the offset that applies just after a clock change', () => {
+    const schema = createInstantSchema('America/New_York');
+
+    expect(schema.parse('2027-03-14 03:00')).toBe('2027-03-14T07:00:00.000Z');
+  });
+
   test('drops a fraction of a second, which the database does not store', () => {
     expect(instantSchema.parse('2027-01-25T10:00:00.700Z')).toBe('2027-01-25T10:00:00.000Z');
   });

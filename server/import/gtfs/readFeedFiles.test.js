@@ -12,8 +12,9 @@ const { writeDirectory, writeTemporaryFile } = setUpTemporaryFiles();
 
 function buildZip(files) {
   const zipFile = new yazl.ZipFile();
-  for (const [name, contents] of Object.entries(files))
+  for (const [name, contents] of Object.entries(files)) {
     zipFile.addBuffer(Buffer.from(contents), name);
+  }
   zipFile.end();
   return buffer(zipFile.outputStream);
 }
