@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FeedError } from './FeedError.js';
 import { parseFeed } from './parseFeed.js';

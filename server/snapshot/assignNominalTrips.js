@@ -1,3 +1,4 @@
+import { hasEstimatedTimes } from './mergeTripUpdates.js';
 import { findClaimedTrip, findNominalTrip } from './nominalTrips.js';
 
 function compareDepartures(first, second) {
@@ -37,8 +38,12 @@ export function assignNominalTrips({
   assignTrips(departedTrips, ({ claim }) => findClaimedTrip(nominalTrips, claim, claimedTrips));
   assignTrips(upcomingTrips.toSorted(compareDepartures), findNearestTrip);
 
+  // Without a nominal trip, a silent or parked vehicle has no timetable times to fall back on.
+  const listedVehicleTrips = vehicleTrips.filter(
+    (trip) => nominalTripsByLiveTrip.get(trip) || hasEstimatedTimes(trip.estimates)
+  );
   return {
-    liveTrips: [...operatorTrips, ...vehicleTrips].map((trip) => {
+    liveTrips: [...operatorTrips, ...listedVehicleTrips].map((trip) => {
       const extraTrip = { departureMs: trip.departureMs, stopOffsetsSeconds, isLastTrip: false };
       return { ...trip, nominalTrip: nominalTripsByLiveTrip.get(trip) ?? extraTrip };
     }),

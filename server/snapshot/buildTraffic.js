@@ -4,7 +4,7 @@ import { formatInstant } from './formatInstant.js';
 import { rateSection } from './rateSection.js';
 import { findPass } from './sectionPass.js';
 import { listTrafficSections } from './trafficSections.js';
-import { listPastTrajectories } from '../forecast/history.js';
+import { countEndedBy, listPastTrajectories } from '../forecast/history.js';
 import { createUsualTravelTime } from '../forecast/usualTravelTime.js';
 import { groupBy } from '../import/collections.js';
 import { toTrajectory } from '../tracking/trajectory.js';
@@ -26,7 +26,7 @@ function isInTraffic({ trip, motion }, nowMs) {
 function buildDirectionTraffic({ networkIndex, history, direction, activeTrips, nowMs }) {
   const oldestMs = nowMs - MAX_EVIDENCE_AGE_MS;
   const pastTrajectories = listPastTrajectories(history, direction);
-  const recentIndex = pastTrajectories.findLastIndex(({ endedAtMs }) => endedAtMs < oldestMs) + 1;
+  const recentIndex = countEndedBy(pastTrajectories, oldestMs);
   const trajectories = [...pastTrajectories.slice(recentIndex), ...activeTrips.map(toTrajectory)];
   const getUsualTravelTimeMs = createUsualTravelTime({ networkIndex, history, direction, nowMs });
 

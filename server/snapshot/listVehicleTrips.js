@@ -13,11 +13,11 @@ function toForecastTrip(forecast, claim) {
 
 // Without a forecast, the departure keeps its timetable rows at the stops not yet passed.
 function toUnforecastTrip(networkIndex, vehicleId, claim) {
-  const { directionId, departureMs, nextStopIndex, isExtra } = claim;
+  const { directionId, departureMs, nextStopIndex } = claim;
   const { stopIds } = networkIndex.directionsById.get(directionId);
   const estimates = stopIds
     .map((_, stopIndex) => ({ stopIndex, estimatedAtMs: null }))
-    .slice(isExtra || nextStopIndex === null ? stopIds.length : nextStopIndex);
+    .slice(nextStopIndex ?? stopIds.length);
   return { vehicleId, directionId, departureMs, claim, estimates };
 }
 

@@ -1,9 +1,12 @@
 import { findNominalTrip } from './nominalTrips.js';
 
+export function hasEstimatedTimes(estimates) {
+  return estimates.some(({ estimatedAtMs }) => estimatedAtMs !== null);
+}
+
 // A stop remains only if neither source has passed or skipped it.
 function mergeEstimates(operatorEstimates, vehicleEstimates) {
-  const hasOperatorTimes = operatorEstimates.some(({ estimatedAtMs }) => estimatedAtMs !== null);
-  const [preferred, other] = hasOperatorTimes
+  const [preferred, other] = hasEstimatedTimes(operatorEstimates)
     ? [operatorEstimates, vehicleEstimates]
     : [vehicleEstimates, operatorEstimates];
   const otherStopIndexes = new Set(other.map(({ stopIndex }) => stopIndex));

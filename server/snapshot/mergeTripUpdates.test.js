@@ -116,3 +116,10 @@ describe('a bus with both positions and a trip update', () => {
     expect(listCampusRows({ trip }, BUS_REPORTS)).toEqual(['10:07 792M:7', ...LATER_ROWS]);
   });
 });
+
+test("a silent bus's claim does not restore a cancelled trip", () => {
+  const reports = BUS_REPORTS.filter((report) => report.reportedAtMs < parseTime('09:50'));
+  const trip = { ...CURRENT_TRIP, scheduleRelationship: 'CANCELED' };
+
+  expect(listCampusRows({ trip }, reports)).toEqual([...LATER_ROWS, '11:37 scheduled']);
+});

@@ -3,21 +3,17 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { measurePass } from './sectionPass.js';
 
 const LEVELS_WORST_FIRST = ['congested', 'slow', 'smooth'];
-// The first rule that a pass meets applies. A red signal causes a short delay and no long queue. A
-// slow driver causes a delay only on a long section, where the ratio stays low.
-const RULES = [
-  { level: 'congested', minDelayMs: 60 * SECOND_MS, minRatio: 1, minQueueMeters: 100 },
-  { level: 'congested', minDelayMs: 150 * SECOND_MS, minRatio: 1.4, minQueueMeters: 0 },
-  { level: 'slow', minDelayMs: 60 * SECOND_MS, minRatio: 1.25, minQueueMeters: 0 },
-];
+const QUEUE_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minMeters: 150 };
+// The delay rules out a red signal, and the ratio rules out a slow driver on a long section.
+const CONGESTED_THRESHOLD = { minDelayMs: 150 * SECOND_MS, minRatio: 1.4 };
+const SLOW_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minRatio: 1.25 };
 
 function ratePass(pass, getUsualTravelTimeMs) {
   const { delayMs, ratio, queueMeters } = measurePass(pass, getUsualTravelTimeMs);
-  const rule = RULES.find(
-    ({ minDelayMs, minRatio, minQueueMeters }) =>
-      delayMs >= minDelayMs && ratio >= minRatio && queueMeters >= minQueueMeters
-  );
-  if (rule) return rule.level;
+  const meetsThreshold = ({ minDelayMs, minRatio }) => delayMs >= minDelayMs && ratio >= minRatio;
+  const isQueue = queueMeters >= QUEUE_THRESHOLD.minMeters && delayMs >= QUEUE_THRESHOLD.minDelayMs;
+  if (isQueue || meetsThreshold(CONGESTED_THRESHOLD)) return 'congested';
+  if (meetsThreshold(SLOW_THRESHOLD)) return 'slow';
   return pass.isComplete ? 'smooth' : 'unknown';
 }
 

@@ -3,9 +3,9 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { getCrossingTimeMs } from '../tracking/trajectory.js';
 import { STEP_METERS } from '../tracking/trip.js';
 
-// A queue moves below this speed, and also at under a third of the link's usual speed.
+// A queue moves below this speed, and also at under half of the section's usual speed.
 const QUEUE_SPEED_METERS_PER_SECOND = 2.5;
-const MIN_QUEUE_RATIO = 3;
+const MIN_QUEUE_RATIO = 2;
 const MIN_QUEUE_STEP_MS = (STEP_METERS / QUEUE_SPEED_METERS_PER_SECOND) * SECOND_MS;
 
 // The time that a vehicle has stood at its latest position counts as travel time.
@@ -19,15 +19,17 @@ function getTravelTimeMs(trajectory, fromMeters, toMeters) {
   return getExitTimeMs(trajectory, toMeters) - getCrossingTimeMs(trajectory, fromMeters);
 }
 
-function getQueueMeters(trajectory, { fromMeters, toMeters, usualMs }) {
-  const usualStepMs = (usualMs * STEP_METERS) / (toMeters - fromMeters);
+// Only consecutive slow steps count, so a halt at a signal or a stop adds little, however long.
+function getQueueMeters(trajectory, { fromMeters, toMeters, usualStepMs }) {
   const minStepMs = Math.max(MIN_QUEUE_STEP_MS, MIN_QUEUE_RATIO * usualStepMs);
-  let queueMeters = 0;
+  let runMeters = 0;
+  let longestRunMeters = 0;
   for (let meters = fromMeters; meters + STEP_METERS <= toMeters; meters += STEP_METERS) {
     const stepMs = getTravelTimeMs(trajectory, meters, meters + STEP_METERS);
-    if (stepMs >= minStepMs) queueMeters += STEP_METERS;
+    runMeters = stepMs >= minStepMs ? runMeters + STEP_METERS : 0;
+    longestRunMeters = Math.max(longestRunMeters, runMeters);
   }
-  return queueMeters;
+  return longestRunMeters;
 }
 
 /** Describes the part of `section` that `trajectory` covers, or returns null if there is none. */
@@ -52,13 +54,17 @@ export function findPass(trajectory, section) {
 /** Returns a pass's `delayMs` and `ratio` against the usual time, and its distance at queue speed. */
 export function measurePass({ trajectory, links }, getUsualTravelTimeMs) {
   let observedMs = 0;
-  let totalUsualMs = 0;
-  let queueMeters = 0;
+  let usualMs = 0;
+  let lengthMeters = 0;
   for (const { fromMeters, toMeters } of links) {
-    const usualMs = getUsualTravelTimeMs(fromMeters, toMeters);
     observedMs += getTravelTimeMs(trajectory, fromMeters, toMeters);
-    totalUsualMs += usualMs;
-    queueMeters += getQueueMeters(trajectory, { fromMeters, toMeters, usualMs });
+    usualMs += getUsualTravelTimeMs(fromMeters, toMeters);
+    lengthMeters += toMeters - fromMeters;
   }
-  return { delayMs: observedMs - totalUsualMs, ratio: observedMs / totalUsualMs, queueMeters };
+  const queueMeters = getQueueMeters(trajectory, {
+    fromMeters: links[0].fromMeters,
+    toMeters: links.at(-1).toMeters,
+    usualStepMs: (usualMs * STEP_METERS) / lengthMeters,
+  });
+  return { delayMs: observedMs - usualMs, ratio: observedMs / usualMs, queueMeters };
 }

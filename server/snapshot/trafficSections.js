@@ -1,16 +1,17 @@
-// Time spent this close to a stop is boarding or a layover, and says nothing about traffic.
-const STOP_ZONE_METERS = 60;
-const TERMINUS_ZONE_METERS = 150;
+// Time spent this close to a stop is boarding or a layover, and says nothing about traffic. The zone
+// is longer after a stop, because GPS noise can only move a standing vehicle's progress forwards.
+const STOP_ZONE = { beforeMeters: 50, afterMeters: 90 };
+const TERMINUS_ZONE = { beforeMeters: 150, afterMeters: 150 };
 const MIN_SECTION_METERS = 400;
 
 // Element i is the road between stop i and stop i + 1, outside both stops' zones.
 function listLinks({ stopProgressMeters }) {
   const lastIndex = stopProgressMeters.length - 1;
-  const getZoneMeters = (stopIndex) =>
-    stopIndex === 0 || stopIndex === lastIndex ? TERMINUS_ZONE_METERS : STOP_ZONE_METERS;
+  const getZone = (stopIndex) =>
+    stopIndex === 0 || stopIndex === lastIndex ? TERMINUS_ZONE : STOP_ZONE;
   return stopProgressMeters.slice(1).map((stopMeters, index) => ({
-    fromMeters: stopProgressMeters[index] + getZoneMeters(index),
-    toMeters: stopMeters - getZoneMeters(index + 1),
+    fromMeters: stopProgressMeters[index] + getZone(index).afterMeters,
+    toMeters: stopMeters - getZone(index + 1).beforeMeters,
   }));
 }
 
