@@ -10,6 +10,6 @@ export function useTripAlertNavigation() {
   const alert = useAtomValue(tripAlertAtom);
   const alertKey = alert && `${alert.reminderId}:${alert.kind}`;
   useEffect(() => {
-    if (alertKey) navigation.navigate('ActiveTrip');
+    if (alertKey) navigation.navigate('ActiveTrip', undefined, { pop: true });
   }, [alertKey, navigation]);
 }

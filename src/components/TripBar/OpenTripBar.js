@@ -17,7 +17,7 @@ export function OpenTripBar({ leading, title, description, color, backgroundColo
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={description}
       backgroundColor={backgroundColor}
-      onPress={() => navigation.navigate('ActiveTrip')}>
+      onPress={() => navigation.navigate('ActiveTrip', undefined, { pop: true })}>
       {leading}
       <BarText title={title} description={description} color={color} />
       <Icon name="chevron-up" color={color} />

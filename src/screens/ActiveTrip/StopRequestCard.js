@@ -17,7 +17,7 @@ function CallOut({ instruction }) {
   const errorMessage = speechStatus === 'noVoice' ? t('trip.noCantoneseVoice') : null;
   useAnnouncement(errorMessage);
 
-  async function speakCallOut({ instruction }) {
+  async function speakCallOut() {
     const { status } = await reminders.speakCallOut();
     setSpeechStatus(status);
   }

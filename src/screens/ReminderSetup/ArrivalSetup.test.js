@@ -65,11 +65,11 @@ describe('the form', () => {
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/scheduled/);
   });
 
-  test('moves to the nearest stop of a route that does not call here', async () => {
+  test('moves to the campus stop of a route that does not call here', async () => {
     await launchArrivalSetup();
 
     await pressControl('Route 11-M, To Hang Hau Station');
-    await pressControl('Route 11, To Choi Hung', 'radio');
+    await pressControl(/^Route 11, To Choi Hung/, 'radio');
 
     expect(screen.getByRole('button', { name: 'From HKUST (South)' })).toBeOnTheScreen();
   });

@@ -9,7 +9,6 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RouteBadge } from '../../components/RouteBadge';
-import { StopRing } from '../../components/StopRing';
 import { useLocalize } from '../../hooks/useLocalize';
 import { joinPhrases } from '../../locales/languages';
 import { SPACING } from '../../styles/tokens';
@@ -45,8 +44,8 @@ export function BoardingFields({ boardVisit, onChange }) {
         <ListRow
           accessibilityHint={t('reminderSetup.chooseStop')}
           leading={
-            <View style={styles.ring}>
-              <StopRing route={route} size={20} />
+            <View style={styles.stopIcon}>
+              <Icon name="bus-stop" size={28} color="primary" />
             </View>
           }
           title={t('reminderSetup.fromStop', { stop: localize(stop, 'name') })}
@@ -62,5 +61,5 @@ export function BoardingFields({ boardVisit, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: SPACING.sm },
+  stopIcon: { padding: SPACING.xs },
 });

@@ -1,29 +1,34 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormMessage } from './FormMessage';
 import { findDuplicate, MAX_ACTIVE_REMINDERS } from '../../reminders/drafts';
-import { activeRemindersAtom } from '../../state/trip';
+import { activeRemindersAtom, tripAtom } from '../../state/trip';
 
-/** Leaves out the form's own reminder, which is active from Save until the screen closes. */
-function useOtherActiveReminders(editedId) {
+/** Ignores the reminder and the trip that the form creates, which exist before it has closed. */
+function useWarningKey(draft) {
+  const store = useStore();
   const activeReminders = useAtomValue(activeRemindersAtom);
   const [initialIds] = useState(() => activeReminders.map(({ id }) => id));
-  return activeReminders.filter(({ id }) => id !== editedId && initialIds.includes(id));
-}
+  const [initialTrip] = useState(() => store.get(tripAtom));
+  const otherReminders = activeReminders.filter(
+    ({ id }) => id !== draft.id && initialIds.includes(id)
+  );
+  const duplicate = findDuplicate(otherReminders, draft);
 
-function getMessageKey({ draft, refusal, otherReminders }) {
-  if (refusal) return `reminderSetup.errors.${refusal}`;
-  if (findDuplicate(otherReminders, draft)) return 'reminderSetup.duplicate';
+  if (initialTrip && [draft.id, duplicate?.id].includes(initialTrip.reminderId)) {
+    return 'reminderSetup.endsTrip';
+  }
+  if (duplicate) return 'reminderSetup.duplicate';
   return otherReminders.length < MAX_ACTIVE_REMINDERS ? null : 'reminderSetup.limit';
 }
 
 /** Shows why Save was refused. Before that, warns of a replacement or of the limit. */
 export function DraftNotice({ draft, refusal }) {
   const { t } = useTranslation();
-  const otherReminders = useOtherActiveReminders(draft.id);
-  const messageKey = getMessageKey({ draft, refusal, otherReminders });
+  const warningKey = useWarningKey(draft);
+  const messageKey = refusal ? `reminderSetup.errors.${refusal}` : warningKey;
   if (!messageKey) return null;
   return (
     <FormMessage

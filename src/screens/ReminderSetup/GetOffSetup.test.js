@@ -54,7 +54,7 @@ test('Save returns to the stop, where the trip bar offers Start', async () => {
 
 test('the trip bar appears without remounting the screen above it', async () => {
   await launchGetOffSetup();
-  const stopButton = screen.getByRole('button', { name: 'Read aloud', hidden: true });
+  const stopButton = screen.getByLabelText('Read aloud', { includeHiddenElements: true });
   await pressControl('Hang Hau Station', 'radio');
 
   await pressControl('Save');

@@ -23,7 +23,7 @@ export function describeArrivalOption({ i18n, timetables, arrival, walkMinutes, 
   const isTomorrow = getCampusDate(timetables, timeMs) > getCampusDate(timetables, nowMs);
   const wait = kind === 'countdown' ? formatWait(i18n, waitMinutes) : i18n.t('arrivals.arriving');
   const notes = [
-    isTomorrow && i18n.t('reminderSetup.tomorrow'),
+    isTomorrow && waitMinutes >= minutesInHour && i18n.t('reminderSetup.tomorrow'),
     !isArrivalReachable(arrival, walkMinutes, nowMs) && i18n.t('reminderSetup.tooClose'),
     arrival.isLastTrip && i18n.t('arrivals.spoken.lastTrip'),
   ].filter(Boolean);

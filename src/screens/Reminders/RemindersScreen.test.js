@@ -34,6 +34,15 @@ test('editing changes the reminder and its notification', async () => {
   ]);
 });
 
+test('editing the running trip warns that saving ends it', async () => {
+  await launchTrip({ path: 'reminders' });
+  await pressControl(/^Get off at Hang Hau Station, Route/);
+
+  await pressControl('Edit');
+
+  expect(screen.getByText('Saving ends your current trip.')).toBeOnTheScreen();
+});
+
 test('cancelling moves the reminder to Past', async () => {
   await launchReminderList([buildArrivalReminder()]);
 
