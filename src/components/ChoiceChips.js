@@ -18,6 +18,7 @@ export function ChoiceChips({ label, options, value, onChange }) {
             variant={isSelected ? 'tonal' : 'outlined'}
             icon={isSelected ? 'check' : undefined}
             isCompact
+            style={styles.chip}
             onPress={() => onChange(option.value)}
           />
         );
@@ -28,4 +29,6 @@ export function ChoiceChips({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Three day types fit on one line at 320 pt.
+  chip: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

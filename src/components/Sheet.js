@@ -30,6 +30,7 @@ function SheetPanel({ title, titleRef, onClose, children }) {
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
           {children}
         </ScrollView>

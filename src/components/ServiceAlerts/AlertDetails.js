@@ -25,7 +25,7 @@ function AffectedRoutes({ alert }) {
   }
   const routeNames = routes.map((route) => describeRoute(i18n, route));
   return (
-    <View accessible aria-label={joinPhrases(i18n, routeNames)} style={styles.badges}>
+    <View accessible role="img" aria-label={joinPhrases(i18n, routeNames)} style={styles.badges}>
       {routes.map((route) => (
         <RouteBadge key={route.id} route={route} />
       ))}
