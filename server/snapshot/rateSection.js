@@ -3,7 +3,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { measurePass } from './sectionPass.js';
 
 const LEVELS_WORST_FIRST = ['congested', 'slow', 'smooth'];
-const QUEUE_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minMeters: 150 };
+const QUEUE_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minMeters: 125 };
 // The delay rules out a red signal, and the ratio rules out a slow driver on a long section.
 const CONGESTED_THRESHOLD = { minDelayMs: 150 * SECOND_MS, minRatio: 1.4 };
 const SLOW_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minRatio: 1.25 };

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@yau-lok/domain';
 
-import { countEndedBy, listPastTrajectories } from './history.js';
-import { getScheduledDurationMs, getStopOffsetsSeconds } from './schedule.js';
-import { getMedian, sortSamples } from './statistics.js';
+import { countEndedBy, listPastTrajectories } from '../forecast/history.js';
+import { getScheduledDurationMs, getStopOffsetsSeconds } from '../forecast/schedule.js';
+import { getMedian, sortSamples } from '../forecast/statistics.js';
 import { coversSpan, getDurationMs } from '../tracking/trajectory.js';
 
 const MIN_TRIP_COUNT = 5;
