@@ -1,9 +1,7 @@
-import { DAY_TYPES } from '@yau-lok/domain';
+import { DAY_TYPES, SHUTTLE_KINDS } from '@yau-lok/domain';
 import * as v from 'valibot';
 
 import { dateSchema, timestampSchema, translationsSchema } from './common';
-
-export const SHUTTLE_KINDS = ['campus', 'staff'];
 
 export const shuttlesSchema = v.array(
   v.object({

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstShuttleCard } from './FirstShuttleCard';
+import { HolidayCalendarNotice } from './HolidayCalendarNotice';
 import { LastUpdated } from './LastUpdated';
 import { ShuttleCard } from './ShuttleCard';
 import { getShuttleTimetable } from './shuttleSchedules';
@@ -27,6 +28,7 @@ export function ShuttleTimetables({ services }) {
   return (
     <>
       <DayTypeSelector value={dayType} onChange={selectDayType} />
+      <HolidayCalendarNotice />
       {dayType === currentDayType && <FirstShuttleCard services={services} />}
       {originGroups.length === 0 && (
         <EmptyState

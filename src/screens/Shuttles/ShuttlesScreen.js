@@ -1,10 +1,10 @@
+import { SHUTTLE_KINDS } from '@yau-lok/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ShuttleTimetables } from './ShuttleTimetables';
 import { ShuttlesSkeleton } from './ShuttlesSkeleton';
 import { useShuttles } from '../../api/contentResources';
-import { SHUTTLE_KINDS } from '../../api/schemas/content';
 import { Button } from '../../components/Button';
 import { ContentStatus } from '../../components/ContentStatus';
 import { EmptyState } from '../../components/EmptyState/EmptyState';

@@ -96,6 +96,12 @@ test('selects Holiday on a public holiday while offline', async () => {
   expect(screen.getByRole('radio', { name: 'Holiday' })).toBeChecked();
 });
 
+test('warns that public holidays are unknown after the calendar’s end', async () => {
+  await openShuttles({ dateTime: '2099-01-01T10:02' });
+
+  expect(screen.getByText(/public holidays is out of date/)).toBeOnTheScreen();
+});
+
 test('says when no timetable is published', async () => {
   await openShuttles({ shuttles: [] });
 

@@ -84,7 +84,12 @@ function createSettingsSheetScene(name, rowName, sessionValues) {
 
 export const scenes = [
   createShuttlesScene('morning', '2027-01-11T08:32'),
-  createShuttlesScene('ended', '2027-01-15T22:30'),
+  createShuttlesScene('leaving', '2027-01-11T08:20', ({ page }) =>
+    page.getByRole('list').first().scrollIntoViewIfNeeded()
+  ),
+  createShuttlesScene('ended', '2027-01-15T22:30', ({ page, t }) =>
+    page.getByText(t('shuttles.ended')).first().scrollIntoViewIfNeeded()
+  ),
   createShuttlesScene('no-service', '2027-02-06T10:00'),
   createShuttlesScene('staff-saturday', '2027-01-11T10:02', async ({ pressControl, t }) => {
     await pressControl(t('shuttles.kinds.staff'), 'tab');
