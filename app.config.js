@@ -47,9 +47,7 @@ function validateApiUrl({ NODE_ENV, EXPO_PUBLIC_API_URL = '' }) {
   );
 }
 
-validateApiUrl(process.env);
-
-module.exports = {
+const BASE_CONFIG = {
   name: SYSTEM_TEXTS.en.name,
   slug: 'yau-lok',
   version,
@@ -81,7 +79,6 @@ module.exports = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
-  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
   plugins: [
     './plugins/withoutUnusedCapabilities',
     '@react-native-vector-icons/material-design-icons',
@@ -116,6 +113,16 @@ module.exports = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#101613' },
       },
     ],
-    ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
+};
+
+// Expo CLI can load this file before it sets NODE_ENV and reads .env, so a function reads them.
+module.exports = function createConfig() {
+  validateApiUrl(process.env);
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+  return {
+    ...BASE_CONFIG,
+    extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
+    plugins: [...BASE_CONFIG.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
+  };
 };

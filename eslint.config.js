@@ -10,8 +10,12 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results']),
   universeNative,
   {
-    // Expo installs URL on the phone.
-    languageOptions: { globals: { URL: 'readonly' } },
+    languageOptions: {
+      // Import attributes, which Node requires for JSON, are newer than the preset's syntax.
+      ecmaVersion: 2025,
+      // Expo installs URL on the phone.
+      globals: { URL: 'readonly' },
+    },
     rules: {
       // `prettier --check` covers formatting.
       'prettier/prettier': 'off',

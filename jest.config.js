@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'cheap-ruler',
+  'd3-random',
   'intl-pluralrules',
   'react-error-boundary',
 ];
@@ -19,6 +20,9 @@ function createProject(platform) {
     roots: ['src', 'test/acceptance', 'test/app'],
     testMatch: ['**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.js'],
+    // Globals are slow in Jest's sandbox, and the simulated rides read these millions of times.
+    sandboxInjectedGlobals: ['Math', 'Symbol'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }

@@ -2,7 +2,7 @@
 module.exports = {
   testEnvironment: 'node',
   transform: {},
-  roots: ['domain', 'server', 'dev', 'test/server'],
+  roots: ['domain', 'server', 'dev', 'test/native', 'test/server'],
   testMatch: ['**/*.test.js'],
   testTimeout: 60_000,
 };

@@ -32,9 +32,15 @@ async function createChannel() {
   });
 }
 
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 // Android 13 reports "denied" before the first prompt, so `canAskAgain` tells the two apart.
-function toPermission({ status, canAskAgain }) {
-  if (status === 'granted') return 'granted';
+async function toPermission({ status, canAskAgain }) {
+  if (status === 'granted') return (await isChannelBlocked()) ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

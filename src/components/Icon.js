@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useTheme } from 'react-native-paper';
 
 /** A decorative glyph. `color` is the name of a theme colour, or a colour value. */

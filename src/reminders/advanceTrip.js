@@ -1,22 +1,32 @@
-import { matchFix } from './matchFix';
+import { SECOND_MS } from '@yau-lok/domain';
+
+import { isAtVehicleSpeed, matchFix } from './matchFix';
 import { findReminder } from './reminderLists';
 import { ALERT_DISTANCE_METERS, getRide, getRideProgress, isWithinAlertRadius } from './ride';
+import { getLatestLoopProgressMeters } from './routeCandidates';
 import { markFired, updateTrip } from './transitions';
+import { getTimeSinceFixMs } from './tripSignal';
 
 // Position error can put a vehicle that stands at the stop this far beyond it.
 const PASSED_TOLERANCE_METERS = 60;
+const MIN_GAP_MS = 10 * SECOND_MS;
 
-function getMetersToStop(ride, match, stopIndex) {
-  return match ? ride.direction.stopProgressMeters[stopIndex] - match.progressMeters : Infinity;
+// A route can pass near a stop long before serving it, so this measures along the route only.
+function getFinalAlertKind({ direction, alightIndex }, match, mayHaveMoved) {
+  if (!match) return null;
+  const alightMeters = direction.stopProgressMeters[alightIndex];
+  if (match.progressMeters - alightMeters > PASSED_TOLERANCE_METERS) return 'passed';
+  // `progressMeters` lags in a turning loop, so the latest pass counts too. It does not count for
+  // a vehicle that stands, because noise would eventually raise the alert at the wrong stop.
+  const loopMeters = mayHaveMoved ? getLatestLoopProgressMeters(match.candidates) : 0;
+  const remainingMeters = alightMeters - Math.max(match.progressMeters, loopMeters);
+  return remainingMeters <= ALERT_DISTANCE_METERS ? 'arriving' : null;
 }
 
-function getDueAlertKind({ network, reminder, ride, match, fix }) {
-  // A route can pass near a stop long before serving it, so the final alert ignores the radius.
-  const remainingMeters = getMetersToStop(ride, match, ride.alightIndex);
-  if (remainingMeters < -PASSED_TOLERANCE_METERS) return 'passed';
-  if (remainingMeters <= ALERT_DISTANCE_METERS) return 'arriving';
+function getFirstAlertKind({ network, reminder, ride, match, fix }) {
   if (reminder.state === 'fired') return null;
-  const hasPassedAlertStop = getMetersToStop(ride, match, ride.alertIndex) <= 0;
+  const alertMeters = ride.direction.stopProgressMeters[ride.alertIndex];
+  const hasPassedAlertStop = match !== null && match.progressMeters >= alertMeters;
   return hasPassedAlertStop || isWithinAlertRadius(network, ride, fix) ? 'getReady' : null;
 }
 
@@ -29,7 +39,11 @@ function applyFix(state, network, fix) {
   const lastFixAt = new Date(fix.timeMs).toISOString();
   const nextState = updateTrip(state, { match, lastFixAt, signal: fixMatch ? 'good' : 'offRoute' });
 
-  const kind = getDueAlertKind({ network, reminder, ride, match, fix });
+  const mayHaveMoved =
+    isAtVehicleSpeed(fix) || getTimeSinceFixMs(state.trip, fix.timeMs) >= MIN_GAP_MS;
+  const kind =
+    getFinalAlertKind(ride, match, mayHaveMoved) ??
+    getFirstAlertKind({ network, reminder, ride, match, fix });
   if (!kind) return nextState;
   const { remainingStopCount, remainingMeters } = getRideProgress(ride, match);
   const reminderId = reminder.id;

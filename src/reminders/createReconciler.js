@@ -18,7 +18,7 @@ export function createReconciler(context) {
   }
 
   // Never rejects. The next reconciliation finds the same difference and retries what failed.
-  async function reconcileState(isForced = false) {
+  async function reconcileState({ isForced = false } = {}) {
     await applyTransition(store, (state) =>
       prunePastReminders(expireTrips(state, store.get(networkAtom), getNowMs(store)))
     );
@@ -34,16 +34,20 @@ export function createReconciler(context) {
      * alarms and location tasks after a force stop has removed them, and an alarm becomes exact
      * only when it is scheduled again after the rider allows exact alarms.
      */
-    reconcile: ({ isForced } = {}) => enqueueTask(() => reconcileState(isForced)),
+    reconcile: (options) => enqueueTask(() => reconcileState(options)),
 
     /** Runs `task` alone on current state, then reconciles the device with what it changed. */
     runExclusive: (task) =>
       enqueueTask(async () => {
         await reconcileState();
         try {
-          return await task();
-        } finally {
+          const result = await task();
           await reconcileState();
+          return result;
+        } catch (error) {
+          // The task can have replaced a notification and then failed to store the change.
+          await reconcileState({ isForced: true });
+          throw error;
         }
       }),
   };

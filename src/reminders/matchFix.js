@@ -1,14 +1,14 @@
 import { getDistanceMeters, SECOND_MS } from '@yau-lok/domain';
 
 import { getRideStop } from './ride';
-import { linkCandidates, listCandidates, selectCandidate } from './routeCandidates';
+import { getEarliestProgressMeters, linkCandidates, listCandidates } from './routeCandidates';
 
 const MIN_VEHICLE_SPEED_METERS_PER_SECOND = 4;
 const AT_STOP_RADIUS_METERS = 75;
 const WALKING_RADIUS_METERS = 600;
 const MAX_BACKTRACK_METERS = 150;
 
-function isAtVehicleSpeed({ speedMetersPerSecond }) {
+export function isAtVehicleSpeed({ speedMetersPerSecond }) {
   return (speedMetersPerSecond ?? 0) >= MIN_VEHICLE_SPEED_METERS_PER_SECOND;
 }
 
@@ -25,7 +25,8 @@ function listFirstCandidates(network, ride, fix) {
     return listFixCandidates(ride, fix);
   }
   if (distanceMeters > AT_STOP_RADIUS_METERS) return [];
-  return [{ progressMeters: ride.direction.stopProgressMeters[ride.boardIndex], cost: 0 }];
+  const progressMeters = ride.direction.stopProgressMeters[ride.boardIndex];
+  return [{ progressMeters, offsetMeters: distanceMeters, cost: 0 }];
 }
 
 function listNextCandidates(match, ride, fix) {
@@ -43,7 +44,7 @@ export function matchFix({ network, ride, match, fix }) {
     : listFirstCandidates(network, ride, fix);
   if (candidates.length === 0) return null;
 
-  const { progressMeters } = selectCandidate(candidates);
+  const progressMeters = getEarliestProgressMeters(candidates);
   // A rider who is behind the first matched position had not boarded there, so the count restarts.
   const isOrigin = !match || progressMeters < match.originMeters - MAX_BACKTRACK_METERS;
   return {

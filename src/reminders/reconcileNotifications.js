@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@yau-lok/domain';
+
 import { applyTransition } from './applyTransition';
 import { getArrivalExpiryMs, planNotification } from './planNotification';
 import { findReminder, isScheduledArrival } from './reminderLists';
@@ -6,6 +8,16 @@ import { markExpired, markFired, updateReminder } from './transitions';
 import { clockOffsetAtom, getNowMs, toDeviceTimeMs } from '../state/clock';
 import { networkAtom } from '../state/network';
 import { remindersAtom } from '../state/reminders';
+
+const MAX_LISTING_DURATION_MS = SECOND_MS;
+
+// If the app was suspended during the request, the list can name a notification since delivered.
+async function listPendingIds({ notifications }) {
+  const requestedAtMs = Date.now();
+  const pendingIds = await notifications.listPendingIds();
+  const isCurrent = Date.now() - requestedAtMs <= MAX_LISTING_DURATION_MS;
+  return isCurrent ? pendingIds : notifications.listPendingIds();
+}
 
 /** Schedules or replaces the notification of an arrival reminder. Resolves to its `alarmAt`. */
 export async function scheduleNotification({ adapters, store, i18n }, reminder) {
@@ -53,7 +65,7 @@ function cancelOrphans({ adapters, store, isStorageLoaded }, pendingIds) {
  * does not stop the remaining work.
  */
 export async function reconcileNotifications(context, isForced) {
-  const pendingIds = await context.adapters.notifications.listPendingIds();
+  const pendingIds = await listPendingIds(context.adapters);
   const reminders = context.store.get(remindersAtom).filter(isScheduledArrival);
   await Promise.allSettled(
     reminders.map((reminder) => {

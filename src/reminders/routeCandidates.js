@@ -6,8 +6,8 @@ import {
 } from '@yau-lok/domain';
 
 // A route can pass one position several times, as on the spur to a campus gate. Each pass is a
-// candidate, { progressMeters, cost }, and its cost accumulates the evidence against it. One unit
-// of cost is one metre of travel against the route's direction.
+// candidate, { progressMeters, offsetMeters, cost }, and its cost accumulates the evidence against
+// it. One unit of cost is one metre of travel against the route's direction.
 
 const MAX_OFFSET_METERS = 120;
 const FREE_OFFSET_METERS = 40;
@@ -18,7 +18,8 @@ const WRONG_HEADING_COST = 150;
 const MAX_PLAUSIBLE_COST = 100;
 const MAX_SPEED_METERS_PER_SECOND = 30;
 const POSITION_ERROR_METERS = 150;
-const MINIMUM_PROBES_METERS = [-2, 2];
+const NEIGHBOUR_PROBES_METERS = [-2, 2];
+const MAX_TURNING_LOOP_METERS = 200;
 
 const linesByDirection = new WeakMap();
 
@@ -32,7 +33,7 @@ function getLine(direction) {
 function isLocalMinimum(line, fix, { progressMeters }) {
   const getOffsetMeters = (probeMeters) =>
     getDistanceMeters(fix, getPositionAlongLine(line, progressMeters + probeMeters));
-  return MINIMUM_PROBES_METERS.every(
+  return NEIGHBOUR_PROBES_METERS.every(
     (probeMeters) => getOffsetMeters(probeMeters) >= getOffsetMeters(0)
   );
 }
@@ -59,6 +60,7 @@ export function listCandidates(direction, fix) {
     .filter((projection) => isLocalMinimum(line, fix, projection))
     .map((projection) => ({
       progressMeters: projection.progressMeters,
+      offsetMeters: projection.offsetMeters,
       cost: getFixCost(line, fix, projection),
     }));
 }
@@ -67,17 +69,32 @@ export function listCandidates(direction, fix) {
 export function linkCandidates(previousCandidates, candidates, elapsedSeconds) {
   const maxTravelMeters = elapsedSeconds * MAX_SPEED_METERS_PER_SECOND + POSITION_ERROR_METERS;
   return candidates
-    .map(({ progressMeters, cost }) => {
+    .map(({ progressMeters, offsetMeters, cost }) => {
       const pathCosts = previousCandidates
         .filter((previous) => Math.abs(progressMeters - previous.progressMeters) <= maxTravelMeters)
         .map((previous) => previous.cost + Math.max(0, previous.progressMeters - progressMeters));
-      return { progressMeters, cost: cost + Math.min(...pathCosts) };
+      return { progressMeters, offsetMeters, cost: cost + Math.min(...pathCosts) };
     })
     .filter(({ cost }) => Number.isFinite(cost));
 }
 
-/** Returns the earliest plausible candidate, because progress cannot be taken back. */
-export function selectCandidate(candidates) {
+function listPlausibleCandidates(candidates) {
   const minCost = Math.min(...candidates.map(({ cost }) => cost));
-  return candidates.find(({ cost }) => cost - minCost <= MAX_PLAUSIBLE_COST);
+  return candidates.filter(({ cost }) => cost - minCost <= MAX_PLAUSIBLE_COST);
+}
+
+/** Progress never decreases, so it follows the earliest candidate that is still plausible. */
+export function getEarliestProgressMeters(candidates) {
+  return listPlausibleCandidates(candidates)[0].progressMeters;
+}
+
+/** The passes of a turning loop lie metres apart. Selects the latest one that fits the fix. */
+export function getLatestLoopProgressMeters(candidates) {
+  const earliestMeters = getEarliestProgressMeters(candidates);
+  const passes = listPlausibleCandidates(candidates).filter(
+    ({ progressMeters }) => progressMeters - earliestMeters <= MAX_TURNING_LOOP_METERS
+  );
+  const minOffsetMeters = Math.min(...passes.map(({ offsetMeters }) => offsetMeters));
+  const maxOffsetMeters = Math.max(minOffsetMeters, FREE_OFFSET_METERS);
+  return passes.findLast(({ offsetMeters }) => offsetMeters <= maxOffsetMeters).progressMeters;
 }

@@ -18,8 +18,12 @@ export function selectUsableFixes(fixes, { nowMs, deviceNowMs }) {
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 
+export function getTimeSinceFixMs({ startedAt, lastFixAt }, nowMs) {
+  return nowMs - Date.parse(lastFixAt ?? startedAt);
+}
+
 /** Returns "locating", "good", "weak", "offRoute" or "unavailable". */
-export function getTripSignal({ signal, startedAt, lastFixAt }, nowMs) {
-  if (signal === 'unavailable') return signal;
-  return nowMs - Date.parse(lastFixAt ?? startedAt) > MAX_FIX_AGE_MS ? 'weak' : signal;
+export function getTripSignal(trip, nowMs) {
+  if (trip.signal === 'unavailable') return trip.signal;
+  return getTimeSinceFixMs(trip, nowMs) > MAX_FIX_AGE_MS ? 'weak' : trip.signal;
 }

@@ -41,7 +41,7 @@ describe('while the app is open', () => {
     const { adapters, server } = await renderApp({ path: 'more', ...WITH_REMINDER });
 
     setEstimate(server, 13);
-    await advanceSeconds(15);
+    await advanceSeconds(16);
 
     expect(getPendingTime(adapters)).toBe(getTimeAfter(8));
   });
@@ -50,7 +50,7 @@ describe('while the app is open', () => {
     const { server } = await renderApp({ path: 'stop/hkust-north', ...WITH_REMINDER });
     const initialCount = server.countRequests(ARRIVALS_PATH);
 
-    await advanceSeconds(15);
+    await advanceSeconds(16);
 
     expect(server.countRequests(ARRIVALS_PATH)).toBe(initialCount + 1);
   });

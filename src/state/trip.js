@@ -9,6 +9,12 @@ import { timestampSchema } from '../api/schemas/common';
 import { findReminder, listActiveReminders, listPastReminders } from '../reminders/reminderLists';
 import { getRide, getRideProgress } from '../reminders/ride';
 
+const candidateSchema = v.object({
+  progressMeters: v.number(),
+  offsetMeters: v.number(),
+  cost: v.number(),
+});
+
 /** The running trip. It holds distances along the route and no coordinates. */
 export const tripAtom = createStoredAtom({
   key: 'trip',
@@ -23,7 +29,7 @@ export const tripAtom = createStoredAtom({
           matchedAt: timestampSchema,
           originMeters: v.number(),
           progressMeters: v.number(),
-          candidates: v.array(v.object({ progressMeters: v.number(), cost: v.number() })),
+          candidates: v.pipe(v.array(candidateSchema), v.nonEmpty()),
         })
       ),
     })
