@@ -1,44 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
 import { SettingRow } from './SettingRow';
-import { Icon } from '../../components/Icon';
-import { RADIUS } from '../../styles/tokens';
+import { SwitchIndicator } from './SwitchIndicator';
+import { Touchable } from '../../components/Touchable';
+import { joinPhrases } from '../../locales/languages';
+import { SPACING } from '../../styles/tokens';
 
-// The whole row is the switch. A native Switch inside it would be a second, smaller control.
-function SwitchIndicator({ isOn }) {
-  const { colors } = useTheme();
-  const trackStyle = isOn
-    ? { alignItems: 'flex-end', backgroundColor: colors.primary }
-    : { alignItems: 'flex-start', backgroundColor: colors.outline };
-  return (
-    <View style={[styles.track, trackStyle]}>
-      <View style={[styles.thumb, { backgroundColor: colors.surface }]}>
-        {isOn && <Icon name="check" size={16} color="primary" />}
-      </View>
-    </View>
-  );
-}
+// A taller row has large text, whose words would break between the icon and the indicator.
+const MAX_INLINE_HEIGHT = 160;
 
-export function SwitchRow({ value, onChange, ...rowProps }) {
+export function SwitchRow({ name, icon, value, onChange }) {
+  const { t, i18n } = useTranslation();
+  const [isStacked, setIsStacked] = useState(false);
+  const label = joinPhrases(i18n, [t(`settings.${name}.title`), t(`settings.${name}.description`)]);
+  const indicator = <SwitchIndicator isOn={value} />;
+
+  function handleLayout({ nativeEvent }) {
+    if (nativeEvent.layout.height > MAX_INLINE_HEIGHT) setIsStacked(true);
+  }
+
   return (
-    <SettingRow
+    <Touchable
       role="switch"
+      aria-label={label}
       aria-checked={value}
-      trailing={<SwitchIndicator isOn={value} />}
-      onPress={() => onChange(!value)}
-      {...rowProps}
-    />
+      onLayout={handleLayout}
+      onPress={() => onChange(!value)}>
+      {isStacked ? (
+        <>
+          <SettingRow name={name} leading={null} />
+          <View style={styles.stackedIndicator}>{indicator}</View>
+        </>
+      ) : (
+        <SettingRow name={name} icon={icon} trailing={indicator} />
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: RADIUS.pill },
-  thumb: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-  },
+  stackedIndicator: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });
