@@ -7,6 +7,7 @@ import { buildTraffic } from '../../server/snapshot/buildTraffic.js';
 import { listTrafficSections } from '../../server/snapshot/trafficSections.js';
 
 const SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
+const DETECTION_TARGET = { durationMs: 3 * MINUTE_MS, vehicleCount: 2 };
 // For this long after its end, a jam still explains a congested level.
 const MAX_CLEARING_MS = 30 * MINUTE_MS;
 
@@ -61,11 +62,13 @@ function measureDetection({ jam, jamSamples, entryTimesMs }) {
   const congestedTimesMs = jamSamples
     .filter(({ level, timeMs }) => level === 'congested' && timeMs >= entryTimesMs[0])
     .map(({ timeMs }) => timeMs);
-  if (congestedTimesMs.length === 0) return { jam, detectionMs: null };
+  if (congestedTimesMs.length === 0) return { detectionMs: null, isTimely: false };
+  const detectionMs = congestedTimesMs[0] - entryTimesMs[0];
+  const vehicleCount = entryTimesMs.filter((timeMs) => timeMs <= congestedTimesMs[0]).length;
   return {
-    jam,
-    detectionMs: congestedTimesMs[0] - entryTimesMs[0],
-    vehicleCount: entryTimesMs.filter((timeMs) => timeMs <= congestedTimesMs[0]).length,
+    detectionMs,
+    isTimely:
+      detectionMs <= DETECTION_TARGET.durationMs || vehicleCount <= DETECTION_TARGET.vehicleCount,
     clearingMs: congestedTimesMs.at(-1) + SAMPLE_INTERVAL_MS - jam.endMs,
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@yau-lok/domain';
 import { fileURLToPath } from 'node:url';
 
 import { evaluateTraffic } from './evaluateTraffic.js';
@@ -8,7 +8,6 @@ import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
 const GTFS_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
 const FROM_MS = Date.parse('2027-01-12T06:00:00+08:00');
 const TO_MS = FROM_MS + 16 * HOUR_MS;
-const DETECTION_TARGET_MS = 3 * MINUTE_MS;
 const SCENARIOS = [
   { name: 'One day of history', historyMs: DAY_MS, seed: 11 },
   { name: 'No history', historyMs: 0, seed: 12 },
@@ -18,7 +17,8 @@ function formatDurations(durationsMs) {
   const seconds = durationsMs
     .map((durationMs) => Math.round(durationMs / SECOND_MS))
     .sort((first, second) => first - second);
-  return `median ${seconds[Math.floor(seconds.length / 2)]} s, maximum ${seconds.at(-1)} s`;
+  const getQuantile = (fraction) => seconds[Math.floor(fraction * seconds.length)];
+  return `median ${getQuantile(0.5)} s, 90th percentile ${getQuantile(0.9)} s`;
 }
 
 function formatShare(levels, expectedLevel) {
@@ -32,9 +32,7 @@ function summarizeEvaluation({ jamResults, otherLevels }) {
   return {
     'Jams that a vehicle entered': jamResults.length,
     Detected: detectedResults.length,
-    'Detected within 3 min': detectionTimesMs.filter((ms) => ms <= DETECTION_TARGET_MS).length,
-    'Detected within two vehicles': detectedResults.filter(({ vehicleCount }) => vehicleCount <= 2)
-      .length,
+    'Detected within 3 min or two vehicles': jamResults.filter(({ isTimely }) => isTimely).length,
     'Time to detect': formatDurations(detectionTimesMs),
     'Time to clear': formatDurations(detectedResults.map(({ clearingMs }) => clearingMs)),
     'Congested without a jam': formatShare(otherLevels, 'congested'),

@@ -48,10 +48,10 @@ describe('with the whole fleet in the morning peak', () => {
     expect(keys).toEqual(listUnique(keys));
   });
 
-  test('each vehicle under way has claimed the departure that it runs', () => {
+  test('each vehicle has claimed the departures that it ran', () => {
     const claimedDepartures = inputs.vehicleStates.flatMap(({ vehicleId, claims }) =>
       claims
-        .filter((claim) => claim.nextStopIndex !== null)
+        .filter((claim) => claim.departureMs > parseTime('08:00'))
         .map(({ directionId, departureMs }) => ({
           vehicleId,
           directionId,
