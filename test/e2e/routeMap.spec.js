@@ -56,7 +56,10 @@ test('tracker reports move the marker of a vehicle', async ({ launchApp, databas
 test('the stop list opens at campus, part-way along the route', async ({ launchApp }) => {
   const { page } = await launchApp({ path: 'route/11' });
 
-  await page.getByText('estimated').first().waitFor();
+  await page
+    .getByText(/^Minibus ·/)
+    .first()
+    .waitFor();
 
   await expect(page.getByRole('button', { name: /^HKUST \(South\)/ })).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Junk Bay Villa/ })).not.toBeInViewport();

@@ -17,7 +17,7 @@ export function RouteBar({ visit, hasTitle }) {
     <PillBar isFloating>
       <View style={styles.row}>
         <BackButton />
-        <RouteBadge route={visit.route} size={40} />
+        <RouteBadge route={visit.route} />
         {hasTitle && <RouteTitle visit={visit} style={styles.title} />}
         <IconButton
           icon="timetable"

@@ -61,6 +61,8 @@ export function RouteMap({ selectedVisit }) {
       <View style={[styles.panel, { backgroundColor: colors.surface }]}>
         <RouteNotices route={route} feed={arrivals} />
         <StopList
+          // The list scrolls to the selected stop only when it mounts.
+          key={[selectedVisit.key, serviceStatus, layout.isCondensed].join()}
           visits={visits}
           selectedVisit={selectedVisit}
           feeds={{ arrivals, vehicles, traffic }}

@@ -6,20 +6,23 @@ import { NoServiceNotice } from './NoServiceNotice';
 import { RouteSwitcher } from './RouteSwitcher';
 import { RouteTitle } from './RouteTitle';
 import { StopListItem } from './StopListItem';
+import { useInitialScroll } from './useInitialScroll';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { SPACING } from '../../styles/tokens';
 
 export function StopList({ visits, selectedVisit, feeds, serviceStatus, isCondensed }) {
   const insets = useSafeAreaInsets();
   const isServed = serviceStatus === 'served';
+  const scrollProps = useInitialScroll(
+    isServed ? selectedVisit.stopIndex : undefined,
+    feeds.vehicles.status === 'loading'
+  );
   return (
     <FlashList
-      // FlashList applies `initialScrollIndex` only when it mounts.
-      key={[selectedVisit.key, isServed, isCondensed].join()}
+      {...scrollProps}
       testID="stop-list"
       data={visits}
       keyExtractor={(visit) => visit.key}
-      initialScrollIndex={isServed ? selectedVisit.stopIndex : undefined}
       contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.sm }}
       refreshControl={<PullToRefresh />}
       ListHeaderComponent={

@@ -34,7 +34,7 @@ export const scenes = [
     options: { path, sessionValues: { locationPermission: 'granted' } },
     open: waitForEstimates,
   },
-  { name: 'route-bus', options: { path: 'route/792M' }, open: waitForText('arrivals.scheduled') },
+  { name: 'route-bus', options: { path: 'route/792M' }, open: waitForEstimates },
   {
     name: 'route-stale-vehicle',
     options: { path: 'route/11M', prepare: serveStaleVehicle },
@@ -48,7 +48,7 @@ export const scenes = [
   {
     name: 'route-map-unavailable',
     options: { path: 'route/12', sessionValues: { map: 'unavailable' } },
-    open: waitForText('arrivals.scheduled'),
+    open: waitForEstimates,
   },
   {
     name: 'home-map-unavailable',
@@ -85,7 +85,7 @@ export const scenes = [
     options: { path: 'route/99' },
     open: waitForText('routeMap.unknownRoute'),
   },
-  { name: 'timetable-headways', options: { path: 'route/11/timetable' }, open: waitForTimetable },
+  { name: 'timetable-headways', options: { path: 'route/11M/timetable' }, open: waitForTimetable },
   { name: 'timetable-night', options: { path: 'route/11S/timetable' }, open: waitForTimetable },
   {
     name: 'timetable-stop-picker',
