@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
 import { applyJam } from './conditions.js';
-import { getLearnedDurationMs } from './links.js';
 import { getScheduledDurationMs } from './schedule.js';
 import { clamp } from './statistics.js';
 
@@ -24,7 +23,7 @@ function getExitTimeMs({ model, trip, link, stopIndex, enteredAtMs }) {
   }
   const { direction, stopOffsetsSeconds, timetableFactor, leadersByLink } = model;
   const usualMs =
-    getLearnedDurationMs(link, trip.vehicleId) ??
+    link.getDurationMs(trip.vehicleId) ??
     timetableFactor * getScheduledDurationMs(direction, stopOffsetsSeconds, link);
   return enteredAtMs + applyJam(usualMs, leadersByLink[stopIndex], link);
 }

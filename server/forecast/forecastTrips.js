@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@yau-lok/domain';
 
 import { estimateStops } from './estimateStops.js';
-import { getLearnedDurationMs, learnLink } from './links.js';
+import { learnLink } from './links.js';
 import { findNominalDepartureMs } from './schedule.js';
 import { getNextStopIndex, STOP_RADIUS_METERS } from '../tracking/networkIndex.js';
 import { getCrossingTimeMs } from '../tracking/trajectory.js';
@@ -37,7 +37,7 @@ export function forecastActiveTrip(model, vehicle) {
     : endedAtMs;
   const dwell = findDwell(vehicle, knownAtMs);
   const currentLink = links.find(({ toMeters }) => toMeters > progressMeters);
-  const maxDwellMs = (getLearnedDurationMs(currentLink, vehicleId) ?? 0) + PARKED_MARGIN_MS;
+  const maxDwellMs = (currentLink.getDurationMs(vehicleId) ?? 0) + PARKED_MARGIN_MS;
   if (dwell?.durationMs > maxDwellMs) return null;
 
   const firstStopIndex = getNextStopIndex(direction, progressMeters);

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@yau-lok/domain';
 import { planDepartures } from './departures.js';
 import { buildDirectionModel } from './directionModel.js';
 import { forecastActiveTrip, forecastPlannedTrip } from './forecastTrips.js';
+import { memoize } from './memoize.js';
 import { groupBy } from '../import/collections.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
@@ -41,16 +42,11 @@ function toInboundVehicle({ directionsById }, { forecast, arrivalMs }, nowMs) {
 function createModelLookup({ networkIndex, history, nowMs }, activeVehicles) {
   const trajectories = activeVehicles.map(({ trajectory }) => trajectory);
   const trajectoriesByDirectionId = groupBy(trajectories, ({ directionId }) => directionId);
-  const models = new Map();
-  return (directionId) => {
-    if (!models.has(directionId)) {
-      const direction = networkIndex.directionsById.get(directionId);
-      const activeTrajectories = trajectoriesByDirectionId.get(directionId) ?? [];
-      const options = { networkIndex, history, direction, activeTrajectories, nowMs };
-      models.set(directionId, buildDirectionModel(options));
-    }
-    return models.get(directionId);
-  };
+  return memoize((directionId) => {
+    const direction = networkIndex.directionsById.get(directionId);
+    const activeTrajectories = trajectoriesByDirectionId.get(directionId) ?? [];
+    return buildDirectionModel({ networkIndex, history, direction, activeTrajectories, nowMs });
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@yau-lok/domain';
 
+import { countAtMost } from './binarySearch.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 
 // Two weeks and a day keep two earlier days of each day type.
@@ -20,7 +21,7 @@ export function listPastTrajectories(history, { lineId }) {
 
 /** Returns how many of the ordered `trajectories` ended at or before `timeMs`. */
 export function countEndedBy(trajectories, timeMs) {
-  return trajectories.findLastIndex(({ endedAtMs }) => endedAtMs <= timeMs) + 1;
+  return countAtMost(trajectories, ({ endedAtMs }) => endedAtMs, timeMs);
 }
 
 /** Adds a completed trip, in any order, and drops those of its line that are past retention. */

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
+import { memoize } from './memoize.js';
 import {
   getMeanAbsoluteDeviation,
   getQuantile,
@@ -61,9 +62,18 @@ function findHold(samples) {
   };
 }
 
+function computeDurationMs(samples, vehicleId) {
+  if (samples.length < MIN_SAMPLE_COUNT) return null;
+  const vehicleSamples = samples.map(({ value, weight, trajectory }) => ({
+    value,
+    weight: trajectory.vehicleId === vehicleId ? weight * SAME_VEHICLE_FACTOR : weight,
+  }));
+  return getWinsorizedMean(vehicleSamples, MAX_DEVIATION_MS);
+}
+
 /**
- * Returns `span` with the durations of the similar trips over it, and its timetable hold if it has
- * one. `dwell` is the span in which the vehicle is standing, with the `durationMs` so far.
+ * Returns `span` with its timetable `hold`, if any, and `getDurationMs(vehicleId)`, which is null
+ * with too little history. `dwell` is the span in which the vehicle stands, with its `durationMs`.
  */
 export function learnLink(similarTrips, span, dwell = null) {
   const samples = similarTrips
@@ -71,15 +81,10 @@ export function learnLink(similarTrips, span, dwell = null) {
     .map((trip) => toSample(trip, span))
     .map((sample) => (dwell === null ? sample : applyDwell(sample, dwell)));
   sortSamples(samples);
-  return { fromMeters: span.fromMeters, toMeters: span.toMeters, samples, hold: findHold(samples) };
-}
-
-/** Returns the time that a vehicle usually takes over `link`, or null with too little history. */
-export function getLearnedDurationMs({ samples }, vehicleId) {
-  if (samples.length < MIN_SAMPLE_COUNT) return null;
-  const vehicleSamples = samples.map(({ value, weight, trajectory }) => ({
-    value,
-    weight: trajectory.vehicleId === vehicleId ? weight * SAME_VEHICLE_FACTOR : weight,
-  }));
-  return getWinsorizedMean(vehicleSamples, MAX_DEVIATION_MS);
+  return {
+    fromMeters: span.fromMeters,
+    toMeters: span.toMeters,
+    hold: findHold(samples),
+    getDurationMs: memoize((vehicleId) => computeDurationMs(samples, vehicleId)),
+  };
 }

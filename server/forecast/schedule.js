@@ -1,5 +1,7 @@
 import { getCampusSecondsOfDay, HOUR_MS, listScheduledTrips, SECOND_MS } from '@yau-lok/domain';
 
+import { countAtMost } from './binarySearch.js';
+
 /** A longer interval between two departures is a break in service. */
 export const MAX_HEADWAY_MS = HOUR_MS;
 
@@ -26,9 +28,13 @@ export function getScheduledTrips({ timetables }, direction, nowMs) {
   return tripsByMidnightMs.get(midnightMs);
 }
 
+function findLastDepartedIndex(trips, timeMs) {
+  return countAtMost(trips, ({ departureMs }) => departureMs, timeMs) - 1;
+}
+
 /** Returns the departures of `trips` on both sides of `timeMs`. A missing one is infinitely far. */
 export function findAdjacentDepartures(trips, timeMs) {
-  const index = trips.findLastIndex(({ departureMs }) => departureMs <= timeMs);
+  const index = findLastDepartedIndex(trips, timeMs);
   return {
     previousMs: trips[index]?.departureMs ?? -Infinity,
     nextMs: trips[index + 1]?.departureMs ?? Infinity,
@@ -46,10 +52,10 @@ export function findNominalDepartureMs(networkIndex, direction, departedAtMs) {
 
 /** Returns the stop offsets that apply at `nowMs`, also on a date without service. */
 export function getStopOffsetsSeconds(networkIndex, direction, nowMs) {
+  const trips = getScheduledTrips(networkIndex, direction, nowMs);
   const schedule =
-    getScheduledTrips(networkIndex, direction, nowMs).findLast(
-      ({ departureMs }) => departureMs <= nowMs
-    ) ?? networkIndex.timetables.schedules.find(({ directionId }) => directionId === direction.id);
+    trips[findLastDepartedIndex(trips, nowMs)] ??
+    networkIndex.timetables.schedules.find(({ directionId }) => directionId === direction.id);
   return schedule.stopOffsetsSeconds;
 }
 

@@ -1,5 +1,6 @@
 import { DAY_MS, getCampusDate, getDayType, HOUR_MS } from '@yau-lok/domain';
 
+import { memoize } from './memoize.js';
 import { findNominalDepartureMs, getCampusMidnightMs } from './schedule.js';
 
 const SIMILAR_TRIP_COUNT = 24;
@@ -10,15 +11,14 @@ const AGE_SCALE_MS = 10 * DAY_MS;
 const OTHER_DAY_TYPE_FACTOR = 0.25;
 
 function createWeightFunction(timetables, nowMs) {
-  const dayTypesByMidnightMs = new Map();
+  // Noon is on the same date even when the UTC offset changes overnight.
+  const getDayTypeAt = memoize((midnightMs) =>
+    getDayType(timetables, getCampusDate(timetables, midnightMs + DAY_MS / 2))
+  );
 
   function describeTime(timeMs) {
     const midnightMs = getCampusMidnightMs(timetables, timeMs);
-    if (!dayTypesByMidnightMs.has(midnightMs)) {
-      const date = getCampusDate(timetables, timeMs);
-      dayTypesByMidnightMs.set(midnightMs, getDayType(timetables, date));
-    }
-    return { timeOfDayMs: timeMs - midnightMs, dayType: dayTypesByMidnightMs.get(midnightMs) };
+    return { timeOfDayMs: timeMs - midnightMs, dayType: getDayTypeAt(midnightMs) };
   }
 
   const now = describeTime(nowMs);

@@ -1,33 +1,34 @@
+import { SECOND_MS } from '@yau-lok/domain';
 import { stringify } from 'csv-stringify/sync';
 
+import { memoize } from '../forecast/memoize.js';
 import { indexBy } from '../import/collections.js';
 
 const COLUMNS = ['vehicleId', 'routeId', 'stopId', 'forecastAt', 'estimatedAt'];
-
-// A day has millions of rows and few distinct ids, so each id is quoted once.
-function createCellFormatter() {
-  const cellsById = new Map();
-  return (id) => {
-    if (!cellsById.has(id)) cellsById.set(id, stringify([[id]], { eof: false }));
-    return cellsById.get(id);
-  };
-}
+const MAX_CACHED_SECONDS = 20_000;
 
 /** Yields the CSV header, and then the rows of each step of `replayReports` as one string. */
 export function* formatForecasts(network, steps) {
   const directions = network.routes.flatMap((route) => route.directions);
   const directionsById = indexBy(directions, ({ id }) => id);
-  const formatCell = createCellFormatter();
+  // A day has millions of rows, but few distinct ids and seconds.
+  const formatId = memoize((id) => stringify([[id]], { eof: false }));
+  const formatEpochSeconds = memoize(
+    (seconds) => new Date(seconds * SECOND_MS).toISOString(),
+    MAX_CACHED_SECONDS
+  );
+  const formatTime = (timeMs) => formatEpochSeconds(Math.round(timeMs / SECOND_MS));
+
   yield stringify([COLUMNS]);
   for (const { forecastAtMs, forecasts } of steps) {
-    const forecastAt = new Date(forecastAtMs).toISOString();
+    const forecastAt = formatTime(forecastAtMs);
     let rows = '';
     for (const { vehicleId, directionId, estimates } of forecasts) {
       const { routeId, stopIds } = directionsById.get(directionId);
-      const tripCells = `${formatCell(vehicleId)},${formatCell(routeId)}`;
+      const tripCells = `${formatId(vehicleId)},${formatId(routeId)}`;
       for (const { stopIndex, estimatedAtMs } of estimates) {
-        const estimatedAt = new Date(estimatedAtMs).toISOString();
-        rows += `${tripCells},${formatCell(stopIds[stopIndex])},${forecastAt},${estimatedAt}\n`;
+        const stopCell = formatId(stopIds[stopIndex]);
+        rows += `${tripCells},${stopCell},${forecastAt},${formatTime(estimatedAtMs)}\n`;
       }
     }
     yield rows;

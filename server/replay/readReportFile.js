@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
-import { assertNoProblems } from '../import/ImportError.js';
+import { assertNoProblems, ImportError } from '../import/ImportError.js';
 import { fields } from '../import/gtfs/fieldSchemas.js';
 import { assertSizeLimit, getFileSizeBytes } from '../import/inputFiles.js';
 import { parseSheet } from '../import/parseSheet.js';
@@ -41,6 +41,7 @@ export async function readReportFile(path) {
     schema: REPORT_SCHEMA,
     maxLineCount: MAX_LINE_COUNT,
   });
+  if (!header) throw new ImportError([{ fileName: path, cause: 'is empty' }]);
   // Files that were joined with `cat` repeat the header.
   return rows
     .filter(({ cells }) => cells.some((cell, index) => cell !== header.cells[index]))

@@ -17,7 +17,7 @@ function createInterpolator(trip, { progressMeters, timeMs, wasStanding }) {
 
 function advanceWaitingTrip(networkIndex, trip, move) {
   const { departureMeters } = networkIndex.directionsById.get(trip.directionId);
-  if (move.progressMeters - move.accuracyMeters <= departureMeters) {
+  if (move.progressMeters - move.errorMeters <= departureMeters) {
     const progressMeters = Math.min(move.progressMeters, departureMeters);
     const recording = createRecording(progressMeters, move.timeMs);
     return {

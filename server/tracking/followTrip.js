@@ -3,29 +3,44 @@ import { MINUTE_MS } from '@yau-lok/domain';
 import { advanceTrip, createNextTrip } from './advanceTrip.js';
 import { isAmbiguous, listLikelyCandidates } from './candidates.js';
 import { getRouteDistanceMeters, isPlausibleMove } from './routeDistance.js';
-import { createTrip } from './trip.js';
+import { createTrip, getCurrentStepMs } from './trip.js';
 
-// Crossing times are interpolated unless both limits are exceeded between two matches.
+// A record is interpolated across a shorter gap or detour, and across a silent dwell.
 const MAX_UNOBSERVED_MS = 2.5 * MINUTE_MS;
-const MAX_UNOBSERVED_METERS = 400;
+const MAX_METERS_AFTER_DWELL = 400;
 // Drivers skip a block when nobody needs its stop. That is part of the travel time riders see.
 const MAX_SHORTCUT_METERS = 1000;
+const MIN_STANDSTILL_MS = MINUTE_MS;
 // A shorter record is more likely to be a wrong match than a trip.
 const MIN_RECORDED_METERS = 500;
+// A fix without a heading may be from a standing vehicle whose position has drifted this far.
+const DRIFT_METERS = 30;
 
 /** Returns what the history may keep of a trip that ends before its last stop. */
 export function interruptTrip(trip) {
-  return trip !== null && trip.progressMeters - trip.startMeters >= MIN_RECORDED_METERS
-    ? [trip]
-    : [];
+  const isKept = trip !== null && trip.progressMeters - trip.startMeters >= MIN_RECORDED_METERS;
+  return isKept ? [trip] : [];
 }
 
-function isContinuation(networkIndex, trip, match, maxShortcutMeters) {
+// After a standstill, a jump ahead means that the tracker was repeating an old position.
+function isShortcut(trip, distanceMeters) {
+  const wasMoving = getCurrentStepMs(trip) < MIN_STANDSTILL_MS;
+  return wasMoving && distanceMeters > 0 && distanceMeters <= MAX_SHORTCUT_METERS;
+}
+
+function isContinuation({ networkIndex, state, match, isDecided }) {
+  const { trip, reportedAtMs } = state;
+  if (reportedAtMs - trip.endedAtMs > MAX_UNOBSERVED_MS) return false;
   const distanceMeters = getRouteDistanceMeters(networkIndex, trip, match);
   const elapsedMs = match.matchedAtMs - trip.endedAtMs;
-  if (elapsedMs > MAX_UNOBSERVED_MS && distanceMeters > MAX_UNOBSERVED_METERS) return false;
-  const isShortcut = distanceMeters > 0 && distanceMeters <= maxShortcutMeters;
-  return isShortcut || isPlausibleMove(distanceMeters, elapsedMs);
+  if (elapsedMs > MAX_UNOBSERVED_MS && distanceMeters > MAX_METERS_AFTER_DWELL) return false;
+  return (
+    isPlausibleMove(distanceMeters, elapsedMs) || (isDecided && isShortcut(trip, distanceMeters))
+  );
+}
+
+function isAtFirstStop({ directionsById }, { directionId, progressMeters }) {
+  return progressMeters <= directionsById.get(directionId).departureMeters;
 }
 
 function restartTrip(networkIndex, { vehicleId, trip }, match) {
@@ -36,11 +51,11 @@ function restartTrip(networkIndex, { vehicleId, trip }, match) {
     progressMeters >= direction.arrivalMeters
       ? createNextTrip(networkIndex, start)
       : createTrip(start);
-  const isSameJourney =
+  const isSameTrip =
     trip !== null &&
     trip.directionId === newTrip?.directionId &&
     trip.progressMeters - newTrip.progressMeters < MIN_RECORDED_METERS;
-  if (!isSameJourney) return newTrip;
+  if (!isSameTrip) return newTrip;
   const { id, createdAtMs, layoverStartedAtMs } = trip;
   const departedAtMs = newTrip.hasDeparted ? trip.departedAtMs : null;
   return { ...newTrip, id, createdAtMs, layoverStartedAtMs, departedAtMs };
@@ -49,7 +64,7 @@ function restartTrip(networkIndex, { vehicleId, trip }, match) {
 /**
  * Applies the `candidates` of a new `fix` to the trip of the previous `state`. The trip follows a
  * likely candidate that continues it, and is replaced only once the candidates agree on another
- * place. Returns { trip, completedTrips }.
+ * position. Returns { trip, completedTrips }.
  */
 export function followTrip({ networkIndex, state, candidates, fix }) {
   const { trip, motion } = state;
@@ -57,15 +72,19 @@ export function followTrip({ networkIndex, state, candidates, fix }) {
   const matches = likelyCandidates.filter(({ matchedAtMs }) => matchedAtMs === fix.reportedAtMs);
   const isDecided =
     matches.length === likelyCandidates.length && !isAmbiguous(networkIndex, matches);
-  const maxShortcutMeters = isDecided ? MAX_SHORTCUT_METERS : 0;
-  const continuation =
-    trip && matches.find((match) => isContinuation(networkIndex, trip, match, maxShortcutMeters));
-  if (continuation) {
-    const distanceMeters = getRouteDistanceMeters(networkIndex, trip, continuation);
+  if (trip === null) {
+    // Most vehicles sign on at a first stop, even if the other direction passes it too.
+    const start = matches.find((match) => isDecided || isAtFirstStop(networkIndex, match));
+    return { trip: start ? restartTrip(networkIndex, state, start) : null, completedTrips: [] };
+  }
+
+  const next = matches.find((match) => isContinuation({ networkIndex, state, match, isDecided }));
+  if (next) {
+    const distanceMeters = getRouteDistanceMeters(networkIndex, trip, next);
     return advanceTrip(networkIndex, trip, {
       progressMeters: Math.round(trip.progressMeters + distanceMeters),
       timeMs: fix.reportedAtMs,
-      accuracyMeters: fix.accuracyMeters,
+      errorMeters: fix.accuracyMeters + (fix.heading === null ? DRIFT_METERS : 0),
       wasStanding: motion?.movedAtMs < trip.endedAtMs,
     });
   }

@@ -5,6 +5,15 @@ const MAX_EXCESS_OFFSET_METERS = 60;
 const OFFSET_METERS_PER_COST = 20;
 const OPPOSITE_HEADING_COST = 3;
 
+// Comparing latitudes rules out most segments, and is much cheaper than measuring to them.
+function listNearbyProjections({ ruler, segments }, fix, maxOffsetMeters) {
+  const [, south, , north] = ruler.bufferPoint([fix.lon, fix.lat], maxOffsetMeters);
+  const nearbySegments = segments.filter(
+    ({ start, end }) => Math.max(start[1], end[1]) >= south && Math.min(start[1], end[1]) <= north
+  );
+  return listProjections({ ruler, segments: nearbySegments }, fix, maxOffsetMeters);
+}
+
 // A segment next to the nearest one projects onto their shared vertex, which is no separate pass.
 function isLocalMinimum({ progressMeters, offsetMeters }, index, projections) {
   return ![projections[index - 1], projections[index + 1]].some(
@@ -35,7 +44,7 @@ export function listObservations(route, fix, { isMoving }) {
   }
 
   return route.directions.flatMap(({ id, line }) =>
-    listProjections(line, fix, toleranceMeters + MAX_EXCESS_OFFSET_METERS)
+    listNearbyProjections(line, fix, toleranceMeters + MAX_EXCESS_OFFSET_METERS)
       .filter(isLocalMinimum)
       .map((projection) => ({
         directionId: id,

@@ -29,17 +29,20 @@ export function createRecording(progressMeters, timeMs) {
   };
 }
 
-function sumSteps(stepSeconds, stepCount) {
-  let totalSeconds = 0;
-  for (let index = 0; index < stepCount; index++) totalSeconds += stepSeconds[index];
-  return totalSeconds;
+function sumStepSeconds({ stepSeconds }) {
+  return stepSeconds.reduce((total, seconds) => total + seconds, 0);
+}
+
+/** Returns how long the vehicle has been in the step that it has not yet completed. */
+export function getCurrentStepMs(trip) {
+  return trip.endedAtMs - trip.startedAtMs - sumStepSeconds(trip) * SECOND_MS;
 }
 
 /** Extends `trip` to `progressMeters`. `getTimeMs(meters)` says when the vehicle passed a point. */
 export function extendTrip(trip, progressMeters, getTimeMs) {
   const stepSeconds = [...trip.stepSeconds];
   const stepCount = Math.floor((progressMeters - trip.startMeters) / STEP_METERS);
-  let totalSeconds = sumSteps(stepSeconds, stepSeconds.length);
+  let totalSeconds = sumStepSeconds(trip);
   while (stepSeconds.length < stepCount) {
     const crossedAtMs = getTimeMs(trip.startMeters + (stepSeconds.length + 1) * STEP_METERS);
     const elapsedSeconds = Math.round((crossedAtMs - trip.startedAtMs) / SECOND_MS);
