@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
-import en from './en';
-import zhHant from './zh-Hant';
+import en from './en.json';
+import zhHant from './zh-Hant.json';
 
 export async function createI18n(language) {
   const i18n = createInstance();

@@ -1,6 +1,6 @@
-import en from './en';
+import en from './en.json';
 import { localizeField, resolveLanguage } from './languages';
-import zhHant from './zh-Hant';
+import zhHant from './zh-Hant.json';
 
 function listEntries(messages, prefix = '') {
   return Object.entries(messages).flatMap(([key, value]) =>
