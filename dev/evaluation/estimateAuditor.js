@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@yau-lok/domain';
 
 import { findBucket, getStopKey, isAccurate } from './buckets.js';
-import { groupBy } from '../../server/import/collections.js';
+import { groupBy } from '../../server/collections.js';
 
 const MAX_FULFILLED_ERROR_MS = 10 * MINUTE_MS;
 

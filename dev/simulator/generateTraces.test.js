@@ -8,7 +8,7 @@ import {
 } from '@yau-lok/domain';
 
 import { generateTraces } from './generateTraces.js';
-import { groupBy, listUnique } from '../../server/import/collections.js';
+import { groupBy, listUnique } from '../../server/collections.js';
 import { campusNetwork } from '../../test/server/campus.js';
 import { parseTime } from '../../test/server/liveScenario.js';
 import { buildLoopNetwork } from '../evaluation/loopNetwork.js';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../server/import/collections.js';
+import { groupBy } from '../../server/collections.js';
 
 async function postReport(apiUrl, token, { lat, lon, reportedAtMs, heading, accuracyMeters }) {
   const body = new URLSearchParams({

@@ -1,5 +1,5 @@
+import { indexBy } from '../../server/collections.js';
 import { addVehicle, revokeVehicle } from '../../server/db/vehicles.js';
-import { indexBy } from '../../server/import/collections.js';
 
 /**
  * Gives a new random token to each vehicle that `records` name, as { vehicleId, routeId }, and

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@yau-lok/domain';
 
 import { registerFleet } from './registerFleet.js';
 import { startFleet } from './startFleet.js';
-import { listUnique } from '../../server/import/collections.js';
+import { listUnique } from '../../server/collections.js';
 import { campusNetwork } from '../../test/server/campus.js';
 import { parseTime } from '../../test/server/liveScenario.js';
 import { setUpTestServers } from '../../test/server/testServers.js';

@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@yau-lok/domain';
 import { planDepartures } from './departures.js';
 import { buildDirectionModel } from './directionModel.js';
 import { forecastActiveTrip, forecastPlannedTrip } from './forecastTrips.js';
-import { memoize } from './memoize.js';
-import { groupBy } from '../import/collections.js';
+import { groupBy } from '../collections.js';
+import { memoize } from '../memoize.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
-import { memoize } from './memoize.js';
+import { memoize } from '../memoize.js';
 import {
   getMeanAbsoluteDeviation,
   getQuantile,

@@ -1,6 +1,6 @@
 import { DAY_MS, getCampusDate, getDayType, HOUR_MS } from '@yau-lok/domain';
 
-import { memoize } from './memoize.js';
+import { memoize } from '../memoize.js';
 import { findNominalDepartureMs, getCampusMidnightMs } from './schedule.js';
 
 const SIMILAR_TRIP_COUNT = 24;

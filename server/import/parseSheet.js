@@ -1,5 +1,5 @@
 import { assertNoProblems, ImportError } from './ImportError.js';
-import { indexBy } from './collections.js';
+import { indexBy } from '../collections.js';
 import { parseCsv } from './parseCsv.js';
 import { listHeaderProblems } from './validateRow.js';
 

@@ -1,5 +1,5 @@
 import { createProblem } from './ImportError.js';
-import { groupBy, serializeKey } from './collections.js';
+import { groupBy, serializeKey } from '../collections.js';
 
 const MAX_QUOTED_LENGTH = 60;
 

@@ -4,7 +4,7 @@ import { FeedError } from './FeedError.js';
 import { isFresh, MAX_DATA_AGE_MS } from './freshness.js';
 import { parseTripUpdate } from './parseTripUpdate.js';
 import { parseVehiclePosition } from './parseVehiclePosition.js';
-import { indexBy } from '../import/collections.js';
+import { indexBy } from '../collections.js';
 
 const { FeedMessage } = bindings.transit_realtime;
 

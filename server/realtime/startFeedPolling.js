@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
 import { createFeedPoller } from './createFeedPoller.js';
+import { indexBy, serializeKey } from '../collections.js';
 import { startPeriodicTask } from '../concurrency.js';
-import { indexBy, serializeKey } from '../import/collections.js';
 
 const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
 const TRIP_KEY_FIELDS = ['tripId', 'departureMs', 'isExtra'];

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@yau-lok/domain';
 import { stringify } from 'csv-stringify/sync';
 
-import { memoize } from '../forecast/memoize.js';
-import { indexBy } from '../import/collections.js';
+import { indexBy } from '../collections.js';
+import { memoize } from '../memoize.js';
 
 const COLUMNS = ['vehicleId', 'routeId', 'stopId', 'forecastAt', 'estimatedAt'];
 const MAX_CACHED_SECONDS = 20_000;

@@ -7,7 +7,7 @@ import { formatForecasts } from './formatForecasts.js';
 import { readReportFile } from './readReportFile.js';
 import { replayReports } from './replayReports.js';
 import { OperatorError } from '../OperatorError.js';
-import { groupBy } from '../import/collections.js';
+import { groupBy } from '../collections.js';
 import { readGtfsFeed } from '../import/gtfs/readGtfsFeed.js';
 import { quoteValue } from '../import/validateRow.js';
 

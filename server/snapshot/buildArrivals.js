@@ -11,8 +11,8 @@ import { assignNominalTrips } from './assignNominalTrips.js';
 import { formatInstant } from './formatInstant.js';
 import { listVehicleTrips } from './listVehicleTrips.js';
 import { mergeTripUpdates } from './mergeTripUpdates.js';
+import { groupBy } from '../collections.js';
 import { getScheduledTrips, getStopOffsetsSeconds } from '../forecast/schedule.js';
-import { groupBy } from '../import/collections.js';
 
 function listStopTimes({ vehicleId, nominalTrip, estimates }) {
   return estimates.map(({ stopIndex, estimatedAtMs }) => ({

@@ -5,7 +5,7 @@ import { createMemoryStore } from '../../dev/simulator/createMemoryStore.js';
 import { generateTraces } from '../../dev/simulator/generateTraces.js';
 import { campusNetwork } from '../../test/server/campus.js';
 import { parseTime } from '../../test/server/liveScenario.js';
-import { groupBy, listUnique, serializeKey } from '../import/collections.js';
+import { groupBy, listUnique, serializeKey } from '../collections.js';
 import { indexNetwork } from '../tracking/networkIndex.js';
 
 const { reports, departures } = generateTraces({

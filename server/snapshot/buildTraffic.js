@@ -5,8 +5,8 @@ import { rateSection } from './rateSection.js';
 import { findPass } from './sectionPass.js';
 import { listTrafficSections } from './trafficSections.js';
 import { createUsualTravelTime } from './usualTravelTime.js';
+import { groupBy } from '../collections.js';
 import { countEndedBy, listPastTrajectories } from '../forecast/history.js';
-import { groupBy } from '../import/collections.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
 

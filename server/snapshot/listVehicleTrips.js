@@ -1,4 +1,4 @@
-import { groupBy } from '../import/collections.js';
+import { groupBy } from '../collections.js';
 
 function toForecastTrip(forecast, claim) {
   const { vehicleId, directionId, departureMs, estimates } = forecast;

@@ -1,7 +1,7 @@
 import { createRouteLine, getDistanceMeters, getPositionAlongLine } from '@yau-lok/domain';
 import { hash } from 'node:crypto';
 
-import { indexBy } from '../import/collections.js';
+import { indexBy } from '../collections.js';
 
 /** A vehicle is at a stop from this far before it until this far past it, along the line. */
 export const STOP_RADIUS_METERS = 30;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@yau-lok/domain';
 import { campusNetwork, getPositionOn11M, simulateReports } from './campus.js';
 import { setUpTestServers } from './testServers.js';
 import { measureRouteMapBytes } from '../../dev/bench/routeMapRefresh.js';
-import { groupBy } from '../../server/import/collections.js';
+import { groupBy } from '../../server/collections.js';
 import { getTimeAfter, NOW_MS } from '../fixtures/time.js';
 
 const fixture = setUpTestServers();

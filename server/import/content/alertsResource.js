@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { lineSchema, paragraphSchema } from './textSchemas.js';
 import { createInstantSchema } from './timeSchemas.js';
 import { OperatorError } from '../../OperatorError.js';
+import { listUnique } from '../../collections.js';
 import { listAlertRows, replaceAlertRows } from '../../db/alerts.js';
 import { readNetwork } from '../../db/network.js';
-import { listUnique } from '../collections.js';
 import { createRangeCheck, rejectValue } from '../schemaHelpers.js';
 
 // Editors know a route by its number, which in some feeds is not its id.

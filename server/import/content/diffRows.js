@@ -1,4 +1,4 @@
-import { indexBy, serializeKey } from '../collections.js';
+import { indexBy, serializeKey } from '../../collections.js';
 
 /**
  * Matches imported rows to published rows by `keyColumns`. Returns one change per imported row, in

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 
-import { listUnique } from '../collections.js';
+import { listUnique } from '../../collections.js';
 
 export const MIN_YEAR = 2000;
 export const MAX_YEAR = 2099;

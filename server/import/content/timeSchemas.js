@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { isYearSupported, listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
 import { isMeridiemAmbiguous, parseClockTime, splitClockTimes } from './parseClockTimes.js';
-import { listUnique } from '../collections.js';
+import { listUnique } from '../../collections.js';
 import { rejectValue } from '../schemaHelpers.js';
 
 const MINUTE_SECONDS = 60;

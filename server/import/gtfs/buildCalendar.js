@@ -1,7 +1,7 @@
 import { addCalendarDays, getDayOfWeek, isServiceActive } from '@yau-lok/domain';
 
 import { DAY_COLUMNS } from './tableDefinitions.js';
-import { groupBy, indexBy, listUnique } from '../collections.js';
+import { groupBy, indexBy, listUnique } from '../../collections.js';
 
 const SERVICE_ADDED = '1';
 const SERVICE_REMOVED = '2';

@@ -1,5 +1,5 @@
 import { buildGeometry } from './buildGeometry.js';
-import { groupBy } from '../collections.js';
+import { groupBy } from '../../collections.js';
 
 /**
  * Returns { direction, trips } for each distinct stop pattern of a route and direction_id. The

@@ -1,6 +1,6 @@
 import Color from 'color';
 
-import { groupBy } from '../collections.js';
+import { groupBy } from '../../collections.js';
 
 // GTFS defaults to black on white, which cannot be seen as a line on the map.
 const DEFAULT_ROUTE_COLOR = '#0B6B45';

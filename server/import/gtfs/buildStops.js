@@ -1,4 +1,4 @@
-import { groupBy, listUnique } from '../collections.js';
+import { groupBy, listUnique } from '../../collections.js';
 
 /** Returns the riders' stops that `routes` serve, in the order of stops.txt. */
 export function buildStops(stopRows, routes, getTranslations) {

@@ -1,5 +1,5 @@
+import { groupBy, indexBy } from '../../collections.js';
 import { assertNoProblems, createProblem, ImportError } from '../ImportError.js';
-import { groupBy, indexBy } from '../collections.js';
 
 const REQUIRED_STOP_COLUMNS = ['stop_name', 'stop_lat', 'stop_lon'];
 

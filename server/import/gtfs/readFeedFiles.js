@@ -5,8 +5,8 @@ import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import yauzl from 'yauzl';
 
+import { listUnique } from '../../collections.js';
 import { ImportError } from '../ImportError.js';
-import { listUnique } from '../collections.js';
 import { assertSizeLimit, getFileSizeBytes, statInputPath } from '../inputFiles.js';
 
 const MAX_ZIP_MEGABYTES = 16;

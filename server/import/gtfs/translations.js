@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { groupBy } from '../../collections.js';
 
 const TRANSLATED_COLUMNS = {
   stop_name: { tableName: 'stops', idColumn: 'stop_id' },
