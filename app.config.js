@@ -10,11 +10,13 @@ const SYSTEM_TEXTS = {
     name: 'Yau Lok',
     locationPurpose:
       'Yau Lok uses your location to alert you before your stop and to find nearby stops. It never leaves your phone.',
+    motionPurpose: 'Yau Lok does not read your motion or fitness activity.',
   },
   'zh-Hant': {
     name: '有落',
     locationPurpose:
       '「有落」會使用你的位置，在到站前提示你落車，並尋找附近的車站。位置資料不會離開你的手機。',
+    motionPurpose: '「有落」不會讀取你的運動與健身資料。',
   },
 };
 
@@ -32,9 +34,13 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
-function createNativeLocale({ name, locationPurpose }) {
+function createNativeLocale({ name, locationPurpose, motionPurpose }) {
   return {
-    ios: { CFBundleDisplayName: name, NSLocationWhenInUseUsageDescription: locationPurpose },
+    ios: {
+      CFBundleDisplayName: name,
+      NSLocationWhenInUseUsageDescription: locationPurpose,
+      NSMotionUsageDescription: motionPurpose,
+    },
     android: { app_name: name },
   };
 }
@@ -65,7 +71,8 @@ const BASE_CONFIG = {
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    // The audio mode lets a trip's announcements play with the screen locked.
+    infoPlist: { CFBundleAllowMixedLocalizations: true, UIBackgroundModes: ['audio'] },
   },
   android: {
     package: APP_ID,
@@ -96,7 +103,8 @@ const BASE_CONFIG = {
         locationWhenInUsePermission: SYSTEM_TEXTS.en.locationPurpose,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so App Store Connect rejects a build without this text.
+        motionUsagePermission: SYSTEM_TEXTS.en.motionPurpose,
         // These two keep a started trip running on foreground permission with the screen locked.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

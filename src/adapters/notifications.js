@@ -4,10 +4,11 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { VIBRATION_PATTERN_MS } from './haptics';
+
 const CHANNEL_ID = 'reminders';
 // System settings show the name outside the app, so it carries both languages.
 const CHANNEL_NAME = 'Reminders 提示';
-const VIBRATION_PATTERN_MS = [0, 600, 200, 600, 200, 600];
 const ANDROID_12_API_LEVEL = 31;
 // Android drops a date that has passed when the request reaches it, and iOS rejects it.
 const MIN_LEAD_TIME_MS = SECOND_MS;

@@ -101,14 +101,16 @@ describe('the iOS project', () => {
     expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
   });
 
-  test('asks only for location while in use', () => {
-    expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      'NSLocationWhenInUseUsageDescription',
-    ]);
+  test('has purpose texts for location while in use and for the linked Core Motion', () => {
+    expect(
+      Object.keys(infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort()
+    ).toEqual(['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']);
   });
 
-  test('runs in the background only for location', () => {
-    expect(infoPlist.UIBackgroundModes).toEqual(['location']);
+  test('runs in the background only for speech and location', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
   });
 
   test('refuses cleartext requests to the internet', () => {
