@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { useContentSync } from './api/contentResources';
-import { useNetworkQuery } from './api/useNetworkQuery';
+import { useNetworkSync } from './api/useNetworkSync';
 import { Toast } from './components/Toast';
 import { useAppDiagnostics } from './diagnostics/useAppDiagnostics';
 import { useSendDiagnosticEvent } from './diagnostics/useSendDiagnosticEvent';
@@ -15,7 +15,7 @@ import { CrashScreen } from './screens/Crash/CrashScreen';
 // A component of its own, so that its updates do not re-render the screens.
 function BackgroundSync() {
   useDeviceSync();
-  useNetworkQuery();
+  useNetworkSync();
   useReminderSync();
   useContentSync();
   return null;

@@ -1,15 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQueries } from '@tanstack/react-query';
-import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
+import { matchQuery, useQueries } from '@tanstack/react-query';
+import { SECOND_MS } from '@yau-lok/domain';
 import { useAtomValue } from 'jotai';
 
 import { useApi } from './ApiProvider';
+import { useClockValue } from '../hooks/useClockValue';
 import { isOnlineAtom } from '../state/device';
 
-export const LIVE_QUERY_KEY = ['live'];
-
+const LIVE_QUERY_KEY = ['live'];
 const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
-const MAX_CACHE_AGE_MS = 2 * MINUTE_MS;
+// Only a hidden screen or a backgrounded app misses this many refreshes. Its records would show
+// "may be outdated", or only vehicles that have gone, until the next response.
+const MAX_CACHE_AGE_MS = 3 * REFRESH_INTERVAL_MS;
+const LOADING_FEED = { status: 'loading', records: [] };
+const UNAVAILABLE_FEED = { status: 'unavailable', records: [] };
 const OFFLINE_FEED = { status: 'offline', records: [] };
 
 export function getLiveQueryOptions(api, path, schema) {
@@ -20,18 +24,26 @@ export function getLiveQueryOptions(api, path, schema) {
   };
 }
 
-// After a long time in the background, cached records list only vehicles that have gone.
-function isLoading({ isPending, isFetching, dataUpdatedAt }) {
-  return isPending || (isFetching && Date.now() - dataUpdatedAt > MAX_CACHE_AGE_MS);
+/** Calls `listener(action)` with each react-query action on a live query, such as "failed". */
+export function subscribeToLiveActions(queryClient, listener) {
+  return queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action && matchQuery({ queryKey: LIVE_QUERY_KEY }, query)) listener(action);
+  });
 }
 
 function combineResults(results) {
   // Retries never end, so `isError` stays false.
-  if (results.some(({ failureCount }) => failureCount > 0)) {
-    return { status: 'unavailable', records: [] };
-  }
-  if (results.some(isLoading)) return { status: 'loading', records: [] };
-  return { status: 'live', records: results.flatMap(({ data }) => data) };
+  if (results.some(({ failureCount }) => failureCount > 0)) return UNAVAILABLE_FEED;
+  if (results.some(({ isPending }) => isPending)) return LOADING_FEED;
+  return {
+    status: 'live',
+    records: results.flatMap(({ data }) => data),
+    receivedAtMs: Math.min(...results.map(({ dataUpdatedAt }) => dataUpdatedAt)),
+  };
+}
+
+function isFeedExpired({ status, receivedAtMs }) {
+  return status === 'live' && Date.now() - receivedAtMs > MAX_CACHE_AGE_MS;
 }
 
 /**
@@ -45,5 +57,8 @@ export function useLiveFeed(paths, schema) {
     combine: combineResults,
     subscribed: useIsFocused(),
   });
-  return useAtomValue(isOnlineAtom) ? feed : OFFLINE_FEED;
+  const isExpired = useClockValue(() => isFeedExpired(feed));
+  const isOnline = useAtomValue(isOnlineAtom);
+  if (!isOnline) return OFFLINE_FEED;
+  return isExpired ? LOADING_FEED : feed;
 }

@@ -188,6 +188,26 @@ describe('old arrivals', () => {
 
     expect(screen.getByText(/may be outdated/)).toBeOnTheScreen();
   });
+
+  test('show no banner while a screen that the rider returns to refreshes', async () => {
+    const { server } = await renderHome();
+    await pressControl('Settings');
+    await advanceSeconds(90);
+    server.failure = 'timeout';
+
+    await pressControl('Back');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('are not announced while the app is in the background', async () => {
+    const { adapters } = await renderHome();
+    await setAppState('background');
+
+    await advanceSeconds(90);
+
+    expect(adapters.screenReader.announce).not.toHaveBeenCalled();
+  });
 });
 
 test('estimates return when the phone reconnects', async () => {

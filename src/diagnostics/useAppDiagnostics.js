@@ -1,19 +1,10 @@
-import { matchQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getFeedFailureReason } from './feedFailure';
 import { useSendDiagnosticEvent } from './useSendDiagnosticEvent';
-import { LIVE_QUERY_KEY } from '../api/useLiveFeed';
+import { subscribeToLiveActions } from '../api/useLiveFeed';
 import { useRuntime } from '../hooks/useRuntime';
-
-// A failing query retries without end, so only its first failure counts.
-function isFirstFeedFailure({ action, query }) {
-  return (
-    action?.type === 'failed' &&
-    action.failureCount === 1 &&
-    matchQuery({ queryKey: LIVE_QUERY_KEY }, query)
-  );
-}
 
 /** Sends "app_opened" at launch, and "feed_failed" when a live request starts to fail. */
 export function useAppDiagnostics() {
@@ -27,9 +18,10 @@ export function useAppDiagnostics() {
 
   useEffect(
     () =>
-      queryClient.getQueryCache().subscribe((event) => {
-        if (!isFirstFeedFailure(event)) return;
-        sendDiagnosticEvent('feed_failed', { reason: getFeedFailureReason(event.action.error) });
+      subscribeToLiveActions(queryClient, ({ type, failureCount, error }) => {
+        // A failing query retries without end, so only its first failure counts.
+        if (type !== 'failed' || failureCount !== 1) return;
+        sendDiagnosticEvent('feed_failed', { reason: getFeedFailureReason(error) });
       }),
     [queryClient, sendDiagnosticEvent]
   );

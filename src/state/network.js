@@ -8,6 +8,9 @@ function indexById(records) {
   return new Map(records.map((record) => [record.id, record]));
 }
 
+/** Identifies the network in this build. A download is stored with the id of its build. */
+export const BUNDLED_SNAPSHOT_ID = bundledNetwork.snapshotId;
+
 export const storedNetworkAtom = createStoredAtom({
   key: 'network',
   schema: networkSchema,
@@ -15,7 +18,10 @@ export const storedNetworkAtom = createStoredAtom({
 });
 
 export const networkAtom = atom((get) => {
-  const { routes, stops, timetables } = get(storedNetworkAtom);
+  const storedNetwork = get(storedNetworkAtom);
+  // After an app update with another network, that network applies until the next download.
+  const { routes, stops, timetables } =
+    storedNetwork.snapshotId === BUNDLED_SNAPSHOT_ID ? storedNetwork : bundledNetwork;
   return {
     routes,
     stops,

@@ -12,7 +12,7 @@ import { getDirectionRegion, getVisitRegion } from './routeRegion';
 import { getServiceStatus } from './routeStatus';
 import { usePanelLayout } from './usePanelLayout';
 import { listMappedVehicles } from './vehicles';
-import { useRouteArrivals, useTraffic, useVehicles } from '../../api/liveResources';
+import { useRouteFeeds } from '../../api/liveResources';
 import { listDirectionVisits } from '../../arrivals/stopVisits';
 import { MapScreen } from '../../components/Map/MapScreen';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -25,9 +25,8 @@ export function RouteMap({ selectedVisit }) {
   const { colors } = useTheme();
   const network = useNetwork();
   const layout = usePanelLayout();
-  const arrivals = useRouteArrivals(route.id);
-  const vehicles = useVehicles(route.id);
-  const traffic = useTraffic([route.id]);
+  const feeds = useRouteFeeds(route.id);
+  const { arrivals, vehicles } = feeds;
   const visits = useMemo(() => listDirectionVisits(network, direction), [network, direction]);
   const serviceStatus = useClockValue((nowMs) =>
     getServiceStatus({ feed: arrivals, timetables: network.timetables, visits, nowMs })
@@ -65,7 +64,7 @@ export function RouteMap({ selectedVisit }) {
           key={[selectedVisit.key, serviceStatus, layout.isCondensed].join()}
           visits={visits}
           selectedVisit={selectedVisit}
-          feeds={{ arrivals, vehicles, traffic }}
+          feeds={feeds}
           serviceStatus={serviceStatus}
           isCondensed={layout.isCondensed}
         />

@@ -11,6 +11,7 @@ jest.mock('./StopHeading', () => ({
   StopHeading: jest.fn(jest.requireActual('./StopHeading').StopHeading),
 }));
 
+const ARRIVALS_PATH = '/routes/11M/arrivals';
 const VEHICLES_PATH = '/routes/11M/vehicles';
 const MARKER_LABEL = 'Route 11-M, heading south';
 const ROW_LABEL = 'Minibus, next stop Tai Po Tsai Village';
@@ -19,7 +20,7 @@ function renderLiveRoute({ vehicle, ...options } = {}) {
   return renderApp({
     path: 'route/11M',
     responses: {
-      '/routes/11M/arrivals': [buildArrival({ estimatedAt: getTimeAfter(7) })],
+      [ARRIVALS_PATH]: [buildArrival({ estimatedAt: getTimeAfter(7) })],
       [VEHICLES_PATH]: [buildVehicle(vehicle)],
     },
     ...options,
@@ -111,9 +112,9 @@ test('shows the stops with skeletons while the times load', async () => {
   expect(screen.getAllByLabelText('Loading times')).toHaveLength(7);
 });
 
-test('removes the vehicles when the feed fails', async () => {
+test.each([ARRIVALS_PATH, VEHICLES_PATH])('shows a feed error when %s fails', async (path) => {
   const { server } = await renderLiveRoute();
-  server.failure = 'serverError';
+  server.failuresByPath[path] = 'serverError';
 
   await advanceSeconds(16);
 
