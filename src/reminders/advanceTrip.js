@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
-import { isAtVehicleSpeed, matchFix } from './matchFix';
+import { getBoardDistanceMeters, isAtVehicleSpeed, matchFix } from './matchFix';
 import { findReminder } from './reminderLists';
 import { ALERT_DISTANCE_METERS, getRide, getRideProgress, isWithinAlertRadius } from './ride';
 import { getLatestLoopProgressMeters } from './routeCandidates';
@@ -10,6 +10,8 @@ import { getTimeSinceFixMs } from './tripSignal';
 // Position error can put a vehicle that stands at the stop this far beyond it.
 const PASSED_TOLERANCE_METERS = 60;
 const MIN_GAP_MS = 10 * SECOND_MS;
+// One outlying fix must not show and announce that the rider has left the route.
+const OFF_ROUTE_DELAY_MS = 20 * SECOND_MS;
 
 // A route can pass near a stop long before serving it, so this measures along the route only.
 function getFinalAlertKind({ direction, alightIndex }, match, mayHaveMoved) {
@@ -30,26 +32,36 @@ function getFirstAlertKind({ network, reminder, ride, match, fix }) {
   return hasPassedAlertStop || isWithinAlertRadius(network, ride, fix) ? 'getReady' : null;
 }
 
+function locateTrip({ network, ride, trip, fix }) {
+  const match = matchFix({ network, ride, trip, fix }) ?? trip.match;
+  const isOnRoute = match && fix.timeMs - Date.parse(match.matchedAt) < OFF_ROUTE_DELAY_MS;
+  return {
+    ...trip,
+    match,
+    lastFixAt: new Date(fix.timeMs).toISOString(),
+    signal: isOnRoute ? 'good' : 'offRoute',
+    startDistanceMeters: trip.startDistanceMeters ?? getBoardDistanceMeters(network, ride, fix),
+  };
+}
+
 function applyFix(state, network, fix) {
   if (!state.trip) return state;
   const reminder = findReminder(state.reminders, state.trip.reminderId);
   const ride = getRide(network, reminder);
-  const fixMatch = matchFix({ network, ride, match: state.trip.match, fix });
-  const match = fixMatch ?? state.trip.match;
-  const lastFixAt = new Date(fix.timeMs).toISOString();
-  const nextState = updateTrip(state, { match, lastFixAt, signal: fixMatch ? 'good' : 'offRoute' });
+  const trip = locateTrip({ network, ride, trip: state.trip, fix });
+  const { match, lastFixAt } = trip;
 
   const mayHaveMoved =
     isAtVehicleSpeed(fix) || getTimeSinceFixMs(state.trip, fix.timeMs) >= MIN_GAP_MS;
   const kind =
     getFinalAlertKind(ride, match, mayHaveMoved) ??
     getFirstAlertKind({ network, reminder, ride, match, fix });
-  if (!kind) return nextState;
+  if (!kind) return { ...state, trip };
   const { remainingStopCount, remainingMeters } = getRideProgress(ride, match);
   const reminderId = reminder.id;
   return {
-    ...markFired(nextState, reminderId, fix.timeMs),
-    trip: kind === 'getReady' ? nextState.trip : null,
+    ...markFired(state, reminderId, fix.timeMs),
+    trip: kind === 'getReady' ? trip : null,
     alert: { reminderId, kind, remainingStopCount, remainingMeters, givenAt: lastFixAt },
   };
 }

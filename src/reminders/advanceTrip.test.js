@@ -16,6 +16,7 @@ import { networkAtom } from '../state/network';
 const STEP_METERS = 20;
 const FIX_INTERVAL_MS = 2 * SECOND_MS;
 const ON_FOOT = { speedMetersPerSecond: 1 };
+const OFF_ROUTE = { lat: 22.35, lon: 114.28 };
 // Stop indexes of 792M to Sai Kung, which passes Tai Po Tsai Kau before the spur to campus.
 const CAMPUS_INDEX = 13;
 const TAI_PO_TSAI_KAU_INDEX = 14;
@@ -78,6 +79,30 @@ test('a fix that no vehicle could reach does not end the trip', () => {
 
   expect(rider.moveTo(0, 140)).toMatchObject({ alert: null, nextStopIndex: 1 });
 });
+
+test.each([
+  [1, 'good'],
+  [10, 'offRoute'],
+])('after %i fixes off the route, the signal is %s', (fixCount, expectedSignal) => {
+  const rider = createRider('11M_1', 0, 6);
+  rider.moveTo(1, 0);
+
+  const steps = Array.from({ length: fixCount }, () => rider.moveTo(1, 0, OFF_ROUTE));
+
+  expect(steps.at(-1).trip.signal).toBe(expectedSignal);
+});
+
+test.each([3, null])(
+  'a trip that starts after boarding, at a speed of %p m/s, alerts before a nearby stop',
+  (speedMetersPerSecond) => {
+    const rider = createRider('11_0', 4, 5);
+    rider.moveTo(4, 100, { speedMetersPerSecond });
+
+    const { alert } = rider.moveTo(5, -140, { speedMetersPerSecond });
+
+    expect(alert.kind).toBe('arriving');
+  }
+);
 
 describe('on the campus spur', () => {
   test('the next stop never goes back and never skips campus', () => {

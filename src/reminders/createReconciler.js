@@ -17,11 +17,15 @@ export function createReconciler(context) {
     return result;
   }
 
-  // Never rejects. The next reconciliation finds the same difference and retries what failed.
-  async function reconcileState({ isForced = false } = {}) {
-    await applyTransition(store, (state) =>
+  function applyExpiry() {
+    return applyTransition(store, (state) =>
       prunePastReminders(expireTrips(state, store.get(networkAtom), getNowMs(store)))
     );
+  }
+
+  // Never rejects. The next reconciliation finds the same difference and retries what failed.
+  async function reconcileState({ isForced = false } = {}) {
+    await applyExpiry();
     await Promise.allSettled([
       reconcileNotifications(context, isForced),
       reconcileTracking(context, isForced),
@@ -49,6 +53,13 @@ export function createReconciler(context) {
           await reconcileState({ isForced: true });
           throw error;
         }
+      }),
+
+    /** Like runExclusive, without querying the scheduler: a trip can be updated once a second. */
+    runTripUpdate: (task) =>
+      enqueueTask(async () => {
+        await applyExpiry();
+        await task().finally(() => reconcileTracking(context, false));
       }),
   };
 }

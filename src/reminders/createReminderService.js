@@ -15,8 +15,8 @@ import { dismissAlert, handleFixes, startTrip } from './tripActions';
  * "failed" when an adapter or storage failed.
  */
 export function createReminderService(dependencies) {
-  const { reconcile, runExclusive } = createReconciler(dependencies);
-  const context = { ...dependencies, runExclusive };
+  const { reconcile, runExclusive, runTripUpdate } = createReconciler(dependencies);
+  const context = { ...dependencies, runExclusive, runTripUpdate };
 
   function bindAction(action) {
     return async (argument) => {

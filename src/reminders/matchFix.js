@@ -6,6 +6,7 @@ import { getEarliestProgressMeters, linkCandidates, listCandidates } from './rou
 const MIN_VEHICLE_SPEED_METERS_PER_SECOND = 4;
 const AT_STOP_RADIUS_METERS = 75;
 const WALKING_RADIUS_METERS = 600;
+const MIN_DEPARTURE_METERS = 75;
 const MAX_BACKTRACK_METERS = 150;
 
 export function isAtVehicleSpeed({ speedMetersPerSecond }) {
@@ -18,10 +19,17 @@ function listFixCandidates(ride, fix) {
   return listCandidates(ride.direction, { ...fix, heading });
 }
 
+export function getBoardDistanceMeters(network, ride, fix) {
+  return getDistanceMeters(fix, getRideStop(network, ride, ride.boardIndex));
+}
+
 // The walk to the boarding stop can follow or cross a later part of the route. It is not progress.
-function listFirstCandidates(network, ride, fix) {
-  const distanceMeters = getDistanceMeters(fix, getRideStop(network, ride, ride.boardIndex));
-  if (isAtVehicleSpeed(fix) || distanceMeters > WALKING_RADIUS_METERS) {
+function listFirstCandidates({ network, ride, trip, fix }) {
+  const distanceMeters = getBoardDistanceMeters(network, ride, fix);
+  // A vehicle in a queue is as slow as a pedestrian, and a fix can lack a speed.
+  const isDeparting =
+    distanceMeters - (trip.startDistanceMeters ?? distanceMeters) > MIN_DEPARTURE_METERS;
+  if (isAtVehicleSpeed(fix) || isDeparting || distanceMeters > WALKING_RADIUS_METERS) {
     return listFixCandidates(ride, fix);
   }
   if (distanceMeters > AT_STOP_RADIUS_METERS) return [];
@@ -35,13 +43,14 @@ function listNextCandidates(match, ride, fix) {
 }
 
 /**
- * Returns the trip's position on its route after `fix`, or null if `fix` is not on the route.
- * `match` is the last such result, or null. `progressMeters` does not decrease during a ride.
+ * Returns the position of `trip` on its route after `fix`, or null if `fix` is not on the route.
+ * `trip.match` is the last such result, or null. `progressMeters` does not decrease during a ride.
  */
-export function matchFix({ network, ride, match, fix }) {
+export function matchFix({ network, ride, trip, fix }) {
+  const { match } = trip;
   const candidates = match
     ? listNextCandidates(match, ride, fix)
-    : listFirstCandidates(network, ride, fix);
+    : listFirstCandidates({ network, ride, trip, fix });
   if (candidates.length === 0) return null;
 
   const progressMeters = getEarliestProgressMeters(candidates);

@@ -1,6 +1,8 @@
 import { applyTransition } from './applyTransition';
 import { describeTracking } from './reminderText';
 import { updateTrip } from './transitions';
+import { getTripSignal } from './tripSignal';
+import { getNowMs } from '../state/clock';
 import { networkAtom } from '../state/network';
 import { tripAtom, tripProgressAtom } from '../state/trip';
 
@@ -9,10 +11,11 @@ export function startTracking({ adapters, store, i18n }, reminder) {
   return adapters.location.startTracking(text);
 }
 
-async function tryResumeTracking(context) {
+/** Resolves to whether tracking is available. */
+async function checkTracking(context, { shouldRestart }) {
   try {
     if ((await context.adapters.location.getPermission()) !== 'granted') return false;
-    await startTracking(context, context.store.get(tripProgressAtom).reminder);
+    if (shouldRestart) await startTracking(context, context.store.get(tripProgressAtom).reminder);
     return true;
   } catch {
     return false;
@@ -24,10 +27,10 @@ export async function reconcileTracking(context, isForced) {
   const { adapters, store } = context;
   const trip = store.get(tripAtom);
   if (!trip) return adapters.location.stopTracking();
+  if (!isForced && getTripSignal(trip, getNowMs(store)) === 'good') return;
 
   const wasAvailable = trip.signal !== 'unavailable';
-  if (wasAvailable && !isForced) return;
-  const isAvailable = await tryResumeTracking(context);
+  const isAvailable = await checkTracking(context, { shouldRestart: isForced || !wasAvailable });
   if (isAvailable === wasAvailable) return;
   const signal = isAvailable ? 'locating' : 'unavailable';
   await applyTransition(store, (state) => updateTrip(state, { signal }));

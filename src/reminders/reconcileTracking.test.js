@@ -35,6 +35,24 @@ test.each([
   expect(adapters.location.isTracking).toBe(false);
 });
 
+test('a trip notices that location was turned off while the app stayed open', async () => {
+  const { service, adapters, getState } = await launchWithTrip();
+  adapters.location.setPermission('disabled');
+
+  await service.reconcile();
+
+  expect(getState().trip.signal).toBe('unavailable');
+});
+
+test('a weak signal does not restart tracking', async () => {
+  const { service, adapters } = await launchWithTrip();
+  setClockMinutes(1);
+
+  await service.reconcile();
+
+  expect(adapters.location.startTracking).toHaveBeenCalledTimes(1);
+});
+
 test('tracking resumes when a withdrawn permission returns', async () => {
   const { adapters } = await launchWithTrip();
   adapters.location.setPermission('approximate');

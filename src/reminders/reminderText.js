@@ -50,9 +50,11 @@ export function describeTripAlert({ i18n, network, reminder, alert }) {
   };
 }
 
-/** Returns how to stop the vehicle: the phrase to call out on a minibus, else the bell. */
-export function describeStopRequest({ i18n, network, reminder }) {
-  return i18n.t(`notifications.stopRequest.${network.routesById.get(reminder.routeId).mode}`);
+/** Returns how and when to stop the vehicle: the phrase to call out on a minibus, else the bell. */
+export function describeStopRequest({ i18n, network, reminder, alert }) {
+  const { mode } = network.routesById.get(reminder.routeId);
+  const context = alert.remainingStopCount > 1 ? 'later' : undefined;
+  return i18n.t(`notifications.stopRequest.${mode}`, { context });
 }
 
 export function describeNextStop({ i18n, network, progress }) {

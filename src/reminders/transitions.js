@@ -60,7 +60,14 @@ export function markExpired(state, id, timeMs) {
 
 export function addTrip(state, reminderId, nowMs) {
   const startedAt = new Date(nowMs).toISOString();
-  const trip = { reminderId, startedAt, lastFixAt: null, signal: 'locating', match: null };
+  const trip = {
+    reminderId,
+    startedAt,
+    startDistanceMeters: null,
+    lastFixAt: null,
+    signal: 'locating',
+    match: null,
+  };
   return { ...updateReminder(state, reminderId, { state: 'tracking' }), trip, alert: null };
 }
 

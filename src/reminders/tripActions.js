@@ -38,8 +38,8 @@ function giveTripAlert(context, reminder, alert) {
 }
 
 export function handleFixes(context, fixes) {
-  const { store, i18n, runExclusive } = context;
-  return runExclusive(async () => {
+  const { store, i18n, runTripUpdate } = context;
+  return runTripUpdate(async () => {
     const previousProgress = store.get(tripProgressAtom);
     const previousAlert = store.get(tripAlertAtom);
     if (!previousProgress) return;

@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@yau-lok/domain';
+import { AppState } from 'react-native';
 
 import { launchService, relaunchService } from '../../test/app/launchService';
 import { buildGetOffReminder, getRoutePosition } from '../../test/fixtures/reminders';
+import { isScreenReaderOnAtom } from '../state/device';
 
 const NEAR_ALERT_STOP = { stopIndex: 5, offsetMeters: -100 };
 const NEAR_ALIGHT_STOP = { stopIndex: 6, offsetMeters: -100 };
@@ -97,6 +99,38 @@ describe('the location task', () => {
     expect(adapters.haptics.vibrate).toHaveBeenCalledTimes(1);
   });
 
+  test.each([
+    [-100, 'When your stop is next, call out'],
+    [50, 'To stop the minibus, call out'],
+  ])(
+    '%i m from the preceding stop, the notification says "%s"',
+    async (offsetMeters, expectedText) => {
+      const { adapters } = await launchTrip();
+
+      await rideTo(adapters, { ...NEAR_ALERT_STOP, offsetMeters });
+
+      expect(adapters.notifications.delivered[0].body).toContain(expectedText);
+    }
+  );
+
+  test('does not query the notification scheduler', async () => {
+    const { adapters } = await launchTrip();
+    adapters.notifications.listPendingIds.mockClear();
+
+    await rideTo(adapters, NEAR_ALERT_STOP);
+
+    expect(adapters.notifications.listPendingIds).not.toHaveBeenCalled();
+  });
+
+  test('stops tracking when the final notification fails', async () => {
+    const { adapters } = await launchTrip();
+    adapters.notifications.schedule.mockRejectedValue(new Error('Failed'));
+
+    await rideTo(adapters, NEAR_ALIGHT_STOP);
+
+    expect(adapters.location.isTracking).toBe(false);
+  });
+
   test('stores no coordinates', async () => {
     const { adapters } = await launchTrip();
 
@@ -117,6 +151,23 @@ describe('the location task', () => {
       ['This is your stop. Get off at Hang Hau Station', 'en'],
     ]);
   });
+
+  test.each([
+    { appState: 'active', expectedSpeechCount: 0, expectedAnnouncementCount: 1 },
+    { appState: 'background', expectedSpeechCount: 1, expectedAnnouncementCount: 0 },
+  ])(
+    'with voice and a screen reader on, one of them gives the alert in the $appState state',
+    async ({ appState, expectedSpeechCount, expectedAnnouncementCount }) => {
+      const { adapters, store } = await launchTrip({ voiceOn: true });
+      store.set(isScreenReaderOnAtom, true);
+      AppState.currentState = appState;
+
+      await rideTo(adapters, NEAR_ALIGHT_STOP);
+
+      expect(adapters.speech.speak).toHaveBeenCalledTimes(expectedSpeechCount);
+      expect(adapters.screenReader.announce).toHaveBeenCalledTimes(expectedAnnouncementCount);
+    }
+  );
 
   test('speaks nothing when voice is off', async () => {
     const { adapters } = await launchTrip();

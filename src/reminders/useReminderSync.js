@@ -15,11 +15,9 @@ import { remindersAtom } from '../state/reminders';
 
 const RECONCILE_INTERVAL_MS = 5 * SECOND_MS;
 
-// Data that stays in the cache offline or after a failure can be older than a reminder's target.
+// While a request is running, retrying or paused, cached data can be older than a reminder's target.
 function combineArrivals(results) {
-  return results.flatMap(({ data = [], isPaused, failureCount }) =>
-    isPaused || failureCount > 0 ? [] : data
-  );
+  return results.flatMap(({ data = [], fetchStatus }) => (fetchStatus === 'idle' ? data : []));
 }
 
 function useTargetArrivals() {

@@ -15,13 +15,15 @@ const candidateSchema = v.object({
   cost: v.number(),
 });
 
-/** The running trip. It holds distances along the route and no coordinates. */
+/** The running trip. It holds distances and no coordinates. */
 export const tripAtom = createStoredAtom({
   key: 'trip',
   schema: v.nullable(
     v.object({
       reminderId: v.string(),
       startedAt: timestampSchema,
+      // From the first usable fix to the boarding stop, in a straight line.
+      startDistanceMeters: v.nullable(v.number()),
       lastFixAt: v.nullable(timestampSchema),
       signal: v.picklist(['locating', 'good', 'weak', 'offRoute', 'unavailable']),
       match: v.nullable(
