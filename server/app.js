@@ -5,13 +5,9 @@ import { createDiagnosticsRouter } from './routes/diagnostics.js';
 import { createErrorHandler, rejectUnknownEndpoint } from './routes/errors.js';
 import { createHeaderMiddleware } from './routes/headers.js';
 import { createHealthRouter } from './routes/health.js';
-import { createBodyParsers, createRateLimiter } from './routes/limits.js';
 import { createLiveRouter } from './routes/live.js';
 import { createNetworkRouter } from './routes/network.js';
 import { createVehicleReportsRouter } from './routes/vehicleReports.js';
-
-const MAX_DIAGNOSTICS_BYTES = 1024;
-const DIAGNOSTICS_PER_MINUTE = 600;
 
 export function createApp({ pools, getSnapshot, getNowMs, trustedProxies, logger }) {
   const app = express();
@@ -27,11 +23,6 @@ export function createApp({ pools, getSnapshot, getNowMs, trustedProxies, logger
   app.use(createHealthRouter({ getSnapshot }));
 
   app.use(createVehicleReportsRouter({ pool: pools.reports, getSnapshot, getNowMs }));
-  app.post(
-    '/diagnostics',
-    createRateLimiter({ requestsPerMinute: DIAGNOSTICS_PER_MINUTE }),
-    createBodyParsers([express.json], MAX_DIAGNOSTICS_BYTES)
-  );
   app.use(createDiagnosticsRouter({ pool: pools.diagnostics, getNowMs }));
 
   app.use(rejectUnknownEndpoint);

@@ -2,7 +2,7 @@ import { DAY_TYPES, SHUTTLE_KINDS } from '@yau-lok/domain';
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { sendCacheableJson } from './sendSnapshotJson.js';
+import { sendCacheableJson, sendSnapshotJson } from './sendSnapshotJson.js';
 
 // An empty parameter, as in "?kind=&dayType=", does not filter.
 function createFilterSchema(values) {
@@ -37,6 +37,7 @@ export function createContentRouter({ getSnapshot }) {
       sendCacheableJson(request, response, getSnapshot().links);
     })
     .get('/alerts', (request, response) => {
-      sendCacheableJson(request, response, getSnapshot().alerts);
+      // Every screen polls this and corrects its clock from Date, which a cached copy would falsify.
+      sendSnapshotJson(request, response, getSnapshot().alerts);
     });
 }

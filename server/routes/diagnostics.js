@@ -1,8 +1,12 @@
 import { DIAGNOSTIC_EVENTS, DIAGNOSTIC_PLATFORMS } from '@yau-lok/domain';
-import { Router } from 'express';
+import { json, Router } from 'express';
 import { z } from 'zod';
 
+import { createBodyParsers, createRateLimiter } from './limits.js';
 import { countDiagnosticEvent } from '../db/diagnostics.js';
+
+const MAX_BODY_BYTES = 1024;
+const EVENTS_PER_MINUTE = 600;
 
 function createEventSchema([name, fields]) {
   return z.strictObject({
@@ -19,10 +23,17 @@ export const diagnosticEventSchema = z.discriminatedUnion(
 );
 
 export function createDiagnosticsRouter({ pool, getNowMs }) {
-  return Router().post('/diagnostics', async (request, response) => {
+  async function handleEvent(request, response) {
     const { name, platform, appVersion, ...fields } = diagnosticEventSchema.parse(request.body);
     const detail = Object.values(fields).join(' ');
     await countDiagnosticEvent(pool, { name, detail, platform, appVersion }, getNowMs());
     response.sendStatus(204);
-  });
+  }
+
+  return Router().post(
+    '/diagnostics',
+    createRateLimiter({ requestsPerMinute: EVENTS_PER_MINUTE }),
+    createBodyParsers([json], MAX_BODY_BYTES),
+    handleEvent
+  );
 }

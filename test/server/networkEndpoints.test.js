@@ -18,7 +18,7 @@ test.each(['routes', 'stops', 'timetables'])('serves the imported %s', async (re
   expect(await server.getJson(`/${resource}`)).toEqual(campusNetwork[resource]);
 });
 
-test.each(['/routes', '/stops', '/timetables', '/shuttles', '/links', '/alerts'])(
+test.each(['/routes', '/stops', '/timetables', '/shuttles', '/links'])(
   'answers 304 for unchanged %s, also after a refresh',
   async (path) => {
     const { headers } = await server.api.get(path);
@@ -27,6 +27,13 @@ test.each(['/routes', '/stops', '/timetables', '/shuttles', '/links', '/alerts']
     const response = await server.api.get(path).set('If-None-Match', headers.etag);
 
     expect(response.status).toBe(304);
+  }
+);
+
+test.each(['/stops/hkust-north/arrivals', '/routes/11/vehicles', '/alerts'])(
+  'forbids caching of %s',
+  async (path) => {
+    expect((await server.api.get(path)).headers['cache-control']).toBe('no-store');
   }
 );
 
