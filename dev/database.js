@@ -25,18 +25,21 @@ function getLocalServerUrl({ PGHOST, PGPORT, PGUSER }) {
   );
   const host = encodeURIComponent(PGHOST || socketDirectory || 'localhost');
   const user = encodeURIComponent(PGUSER || userInfo().username);
-  return `postgres://${user}@${host}:${port}/${MAINTENANCE_DATABASE}`;
+  return `postgres://${user}@${host}:${port}`;
 }
 
-function getServerUrl() {
+/** Returns the URL of the database `name` on the server at DATABASE_URL, or else the local one. */
+export function getDatabaseUrl(name) {
   const env = loadEnvironment();
   const { databaseUrl } = parseConfig({ DATABASE_URL: env.DATABASE_URL || getLocalServerUrl(env) });
   // `URL` rejects the empty host in "postgres://user@/name?host=/socket". The parameter still wins.
-  return databaseUrl.replace('@/', '@localhost/');
+  const url = new URL(databaseUrl.replace('@/', '@localhost/'));
+  url.pathname = `/${name}`;
+  return url.href;
 }
 
 async function withServer(runQueries) {
-  const pool = createPool(getServerUrl());
+  const pool = createPool(getDatabaseUrl(MAINTENANCE_DATABASE));
   try {
     await assertConnectable(pool, SETUP_ADVICE);
     await runQueries(pool);
@@ -48,10 +51,7 @@ async function withServer(runQueries) {
   }
 }
 
-/**
- * Creates the database `name` unless it exists, and returns its URL.
- * The server is the one at DATABASE_URL, or else the local one that psql would use.
- */
+/** Creates the database `name` unless it exists, and returns its URL. */
 export async function createDatabase(name) {
   await withServer(async (pool) => {
     const { rowCount } = await pool.query('SELECT FROM pg_database WHERE datname = $1', [name]);
@@ -61,14 +61,19 @@ export async function createDatabase(name) {
       `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`
     );
   });
-  const url = new URL(getServerUrl());
-  url.pathname = `/${name}`;
-  return url.href;
+  return getDatabaseUrl(name);
 }
 
-/** Drops the database `name` if it exists, closing any connection to it. */
+/** Drops the database `name` if it exists, closing this role's connections to it. */
 export async function dropDatabase(name) {
-  await withServer((pool) =>
-    pool.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`)
-  );
+  await withServer(async (pool) => {
+    // WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
+    // A plain DROP stops that worker itself, and waits for the terminated sessions to exit.
+    await pool.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [name]
+    );
+    await pool.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }

@@ -6,18 +6,26 @@ import { OperatorError } from './OperatorError.js';
 const ENV_FILE_URL = new URL('../.env', import.meta.url);
 const DEFAULT_PORT = 3000;
 const MAX_PORT = 65535;
+const DEFAULT_DATABASE_TIMEOUT_MS = 2000;
+const MAX_DATABASE_TIMEOUT_MS = 60_000;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const NAMED_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
 
 // Messages never repeat the value, because a URL can hold a password or a key.
 const EXPECTED_VALUES = {
-  DATABASE_URL: 'the address of a PostgreSQL database, such as postgres://user:secret@host/yau_lok',
+  DATABASE_URL:
+    'a URL such as postgres://user:secret@host/yau_lok, with the password percent-encoded',
+  DATABASE_TIMEOUT_MS: `an integer from 1 to ${MAX_DATABASE_TIMEOUT_MS}`,
   HOST: 'the IP address to listen on, such as 127.0.0.1',
   PORT: `an integer from 0 to ${MAX_PORT}`,
   TRUST_PROXY: `comma-separated IP addresses, CIDR ranges or names (${NAMED_SUBNETS.join(', ')})`,
   LOG_LEVEL: `one of ${LOG_LEVELS.join(', ')}`,
   GTFS_REALTIME_URLS: 'comma-separated http or https URLs',
 };
+
+function createIntegerSchema(min, max) {
+  return z.coerce.number().int().min(min).max(max);
+}
 
 function createListSchema(itemSchema) {
   return z
@@ -27,10 +35,19 @@ function createListSchema(itemSchema) {
     .default([]);
 }
 
+const databaseUrlSchema = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//)
+  // pg accepts the empty host in "postgres://user@/name?host=/socket", but `URL` does not.
+  .refine((url) => URL.canParse(url.replace('@/', '@localhost/')));
+
 const envSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: databaseUrlSchema,
+  DATABASE_TIMEOUT_MS: createIntegerSchema(1, MAX_DATABASE_TIMEOUT_MS).default(
+    DEFAULT_DATABASE_TIMEOUT_MS
+  ),
   HOST: z.union([z.ipv4(), z.ipv6(), z.hostname()]).optional(),
-  PORT: z.coerce.number().int().min(0).max(MAX_PORT).default(DEFAULT_PORT),
+  PORT: createIntegerSchema(0, MAX_PORT).default(DEFAULT_PORT),
   TRUST_PROXY: createListSchema(
     z.union([z.enum(NAMED_SUBNETS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
   ),
@@ -55,6 +72,7 @@ export function parseConfig(env) {
   }
   return {
     databaseUrl: data.DATABASE_URL,
+    databaseTimeoutMs: data.DATABASE_TIMEOUT_MS,
     host: data.HOST,
     port: data.PORT,
     trustedProxies: data.TRUST_PROXY,

@@ -18,6 +18,8 @@ test('splits a list at commas', () => {
 
 test.each([
   ['DATABASE_URL', 'localhost'],
+  ['DATABASE_URL', 'postgres://user:a/b@host/db'],
+  ['DATABASE_TIMEOUT_MS', '0'],
   ['PORT', 'http'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'true'],

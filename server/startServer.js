@@ -67,7 +67,7 @@ export async function startServer({
   getNowMs = Date.now,
   logger = createLogger(config.logLevel),
 }) {
-  const pools = createServerPools(config.databaseUrl);
+  const pools = createServerPools(config);
   try {
     return await startServices({ config, pools, getNowMs, logger });
   } catch (error) {

@@ -1,17 +1,17 @@
 import { createPool } from './pool.js';
 
-const SHORT_TIMEOUTS = { connectionTimeoutMs: 2000, queryTimeoutMs: 2000 };
-const LONG_TIMEOUTS = { connectionTimeoutMs: 5000, queryTimeoutMs: 30_000 };
+const BULK_QUERY_TIMEOUT_MS = 30_000;
 
 /** Creates one pool per kind of work, so that a burst of one kind cannot starve another. */
-export function createServerPools(databaseUrl) {
+export function createServerPools({ databaseUrl, databaseTimeoutMs }) {
+  const timeouts = { connectionTimeoutMs: databaseTimeoutMs, queryTimeoutMs: databaseTimeoutMs };
   return {
     // Reads the live state for each snapshot.
-    refresh: createPool(databaseUrl, { ...SHORT_TIMEOUTS, maxConnections: 1 }),
-    // Reads the network after an import, and prunes old rows.
-    bulk: createPool(databaseUrl, { ...LONG_TIMEOUTS, maxConnections: 2 }),
-    reports: createPool(databaseUrl, { ...SHORT_TIMEOUTS, maxConnections: 8 }),
-    diagnostics: createPool(databaseUrl, { ...SHORT_TIMEOUTS, maxConnections: 4 }),
+    refresh: createPool(databaseUrl, { ...timeouts, maxConnections: 1 }),
+    // Reads everything at start-up and the network after an import, and prunes old rows.
+    bulk: createPool(databaseUrl, { queryTimeoutMs: BULK_QUERY_TIMEOUT_MS, maxConnections: 2 }),
+    reports: createPool(databaseUrl, { ...timeouts, maxConnections: 8 }),
+    diagnostics: createPool(databaseUrl, { ...timeouts, maxConnections: 4 }),
   };
 }
 

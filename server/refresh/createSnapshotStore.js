@@ -8,8 +8,8 @@ import { describeFailure } from '../db/errors.js';
  * failure, riders are served from the last successful read and `snapshot.isStale` is true.
  */
 export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, logger }) {
-  const readDatabase = createDatabaseReader({ pools, getNowMs });
-  let storedData = await readDatabase();
+  const readDatabase = createDatabaseReader({ bulkPool: pools.bulk, getNowMs });
+  let storedData = await readDatabase(pools.bulk);
   let snapshot = { ...buildCurrentSnapshot(), isStale: false };
 
   function buildCurrentSnapshot() {
@@ -19,7 +19,7 @@ export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, log
   async function refresh() {
     let failure = null;
     try {
-      storedData = await readDatabase();
+      storedData = await readDatabase(pools.refresh);
     } catch (error) {
       failure = error;
     }

@@ -14,13 +14,21 @@ let proxy;
 let server;
 let token;
 
+// With the short timeout, a request to a healthy database can fail too. A tracker also retries.
+async function publishReport() {
+  await waitUntil(async () => (await server.sendReport(token, POSITION)).ok);
+  await waitUntil(async () => {
+    await server.refresh();
+    return (await server.api.get('/health')).ok;
+  });
+}
+
 describe.each(['stop', 'hang'])('after a database %s', (fault) => {
   beforeEach(async () => {
     proxy = await startDatabaseProxy(fixture.database.url);
-    server = await fixture.startServer({ DATABASE_URL: proxy.url });
+    server = await fixture.startServer({ DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: '1000' });
     token = await fixture.addVehicle();
-    await server.sendReport(token, POSITION).expect(200);
-    await server.refresh();
+    await publishReport();
     await proxy[fault]();
     server.clock.nowMs += 30 * MINUTE_MS;
   });
@@ -57,9 +65,7 @@ describe.each(['stop', 'hang'])('after a database %s', (fault) => {
     await Promise.all([server.refresh(), server.sendReport(token, POSITION).expect(503)]);
 
     await proxy.recover();
-    await waitUntil(async () => (await server.api.get('/health')).ok);
-    await server.sendReport(token, POSITION).expect(200);
-    await server.refresh();
+    await publishReport();
 
     const vehicles = await server.getJson('/routes/11M/vehicles');
     expect(vehicles).toMatchObject([{ reportedAt: getTimeAfter(30) }]);

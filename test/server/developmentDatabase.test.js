@@ -3,7 +3,7 @@ import pg from 'pg';
 
 import { startDatabaseProxy } from './databaseProxy.js';
 import { createTestDatabase } from './testDatabase.js';
-import { createDatabase } from '../../dev/database.js';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/database.js';
 import { createPool } from '../../server/db/pool.js';
 
 let database;
@@ -36,4 +36,21 @@ test('accepts a DATABASE_URL whose host is a query parameter', async () => {
   await pool.end();
 
   expect(rows).toEqual([{ name }]);
+});
+
+test('accepts a DATABASE_URL whose database does not exist', async () => {
+  const { database: name } = new pg.Client(database.url);
+  setDatabaseUrl(getDatabaseUrl('yau_lok_missing'));
+
+  expect(await createDatabase(name)).toBe(database.url);
+});
+
+test('drops a database that still has a connection', async () => {
+  const { url, pool } = await createTestDatabase({ isMigrated: false });
+  const client = await pool.connect();
+
+  await dropDatabase(client.database);
+  client.release(true);
+
+  await expect(new pg.Client(url).connect()).rejects.toThrow('does not exist');
 });

@@ -6,10 +6,9 @@ import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
 import { createApiClient } from './apiClient.js';
+import { SERVER_ENV } from './serverEnvironment.js';
 
 export const SERVER_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
-// Empty values keep a developer's .env file out of the test.
-const SERVER_ENV = { HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: '', GTFS_REALTIME_URLS: '' };
 
 /** Returns functions that start Node processes, and registers a Jest hook that kills them. */
 export function setUpProcesses() {

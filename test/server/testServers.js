@@ -2,6 +2,7 @@ import { afterAll, afterEach, beforeAll, beforeEach } from '@jest/globals';
 
 import { createApiClient } from './apiClient.js';
 import { campusNetwork } from './campus.js';
+import { SERVER_ENV } from './serverEnvironment.js';
 import { createTestDatabase } from './testDatabase.js';
 import { parseConfig } from '../../server/config.js';
 import { replaceNetwork } from '../../server/db/network.js';
@@ -25,7 +26,7 @@ async function startTestServer(env) {
   const clock = { nowMs: NOW_MS };
   const logLines = [];
   const server = await startServer({
-    config: parseConfig({ HOST: '127.0.0.1', PORT: '0', ...env }),
+    config: parseConfig({ ...SERVER_ENV, ...env }),
     getNowMs: () => clock.nowMs,
     logger: createLogger('debug', { write: (line) => logLines.push(line) }),
   });
