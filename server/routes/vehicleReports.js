@@ -34,7 +34,8 @@ export function createVehicleReportsRouter({ pool, getSnapshot, getNowMs }) {
   async function processReport(client, { tokenHash, parameters }) {
     const nowMs = getNowMs();
     const vehicle = await recordTokenUse(client, tokenHash, nowMs);
-    if (!vehicle) throw createTokenError();
+    // Throwing here would close the database connection at each retry of a revoked tracker.
+    if (!vehicle) return { isTokenRevoked: true };
     const { report, discardReason } = parseReport({ parameters, vehicle, nowMs });
     if (discardReason) return { discardReason };
     return storeReport(client, { networkIndex: getSnapshot().networkIndex, report });
@@ -42,9 +43,10 @@ export function createVehicleReportsRouter({ pool, getSnapshot, getNowMs }) {
 
   async function handleReport(request, response) {
     // The queue keeps one tracker from taking more than one connection of the pool.
-    const { discardReason } = await enqueueTask(response.locals.tokenHash, () =>
+    const { isTokenRevoked, discardReason } = await enqueueTask(response.locals.tokenHash, () =>
       withTransaction(pool, (client) => processReport(client, response.locals))
     );
+    if (isTokenRevoked) throw createTokenError();
     // A discarded report gets 200 too: trackers resend any other, and hold back later reports.
     response.json(
       discardReason ? { status: 'discarded', reason: discardReason } : { status: 'accepted' }

@@ -11,6 +11,7 @@ function getSocketOptions(databaseUrl) {
 export async function startDatabaseProxy(databaseUrl) {
   const sockets = new Set();
   let isHanging = false;
+  let connectionCount = 0;
 
   function forwardData(source, destination) {
     sockets.add(source);
@@ -23,6 +24,7 @@ export async function startDatabaseProxy(databaseUrl) {
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
+    connectionCount++;
     const databaseSocket = connect({ ...getSocketOptions(databaseUrl), noDelay: true });
     forwardData(clientSocket, databaseSocket);
     forwardData(databaseSocket, clientSocket);
@@ -51,5 +53,5 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${port}`;
   url.searchParams.delete('host');
   url.searchParams.delete('port');
-  return { url: url.href, stop, hang, recover };
+  return { url: url.href, stop, hang, recover, getConnectionCount: () => connectionCount };
 }

@@ -4,8 +4,10 @@ import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
 import { getPositionOn11M } from './campus.js';
+import { startDatabaseProxy } from './databaseProxy.js';
 import { setUpTestServers } from './testServers.js';
 import { DIAGNOSTIC_EVENT } from '../../dev/bench/requests.js';
+import { revokeVehicle } from '../../server/db/vehicles.js';
 
 const POSITION = getPositionOn11M(1500);
 const RATE_LIMIT = 600;
@@ -86,6 +88,18 @@ test.each([
 
   expect((await server.api.get('/routes/11M/vehicles')).status).toBe(200);
   expect((await server.sendReport(token, POSITION)).body).toEqual({ status: 'accepted' });
+});
+
+test('a revoked tracker does not cost a database connection per retry', async () => {
+  const proxy = await startDatabaseProxy(fixture.database.url);
+  const { sendReport } = await fixture.startServer({ DATABASE_URL: proxy.url });
+  await sendReport(token, POSITION);
+  await revokeVehicle(fixture.database.pool, '11M-1');
+
+  for (let index = 0; index < BATCH_SIZE; index++) await sendReport(token, POSITION);
+  await proxy.stop();
+
+  expect(proxy.getConnectionCount()).toBeLessThan(BATCH_SIZE);
 });
 
 test.each([
