@@ -17,6 +17,7 @@ Yau Lok is running. Press Ctrl+C to stop it.
   Database          ${maskPassword(databaseUrl)}
 
 To install the app on a phone: npm run android, or npm run ios
-To run an admin command: DATABASE_URL=<database above> npm run admin
+To change this database: npm run dev:admin -- <command>, not npm run admin
+Each start restores the campus network and the sample content.
 `;
 }

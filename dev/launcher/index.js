@@ -40,8 +40,9 @@ async function runServices(config) {
 
 async function runDevelopment() {
   const config = await loadDevelopmentConfig();
-  for (const { port, serviceName } of listPorts(config))
+  for (const { port, serviceName } of listPorts(config)) {
     await assertPortAvailable(port, serviceName);
+  }
   const pool = createPool(config.databaseUrl);
   await prepareDatabase(pool, Date.now()).finally(() => pool.end());
   await runServices(config);

@@ -16,6 +16,6 @@ const COMMANDS = [
 ];
 
 const program = new Command('admin').description('Manage the database at DATABASE_URL.');
-for (const command of COMMANDS) program.addCommand(command);
+for (const command of COMMANDS) program.addCommand(command.showHelpAfterError());
 
 await program.parseAsync().catch(reportFatalError);

@@ -23,6 +23,9 @@ export async function applyMigrations(pool) {
       log: () => {},
     });
     return migrations.map((migration) => migration.name);
+  } catch (error) {
+    // node-pg-migrate appends a stack to the message.
+    throw new OperatorError(`No migration was applied. ${error.message.split('\n')[0]}`);
   } finally {
     client.release();
   }

@@ -54,7 +54,7 @@ export async function withTransaction(pool, runQueries) {
 /** Throws an OperatorError that ends with `advice` if the database refuses a connection. */
 export async function assertConnectable(
   pool,
-  advice = 'Check that PostgreSQL is running and that DATABASE_URL names an existing database.'
+  advice = 'Check that it is running, and the host, database, user and password in DATABASE_URL.'
 ) {
   try {
     await pool.query('SELECT 1');

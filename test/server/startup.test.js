@@ -26,6 +26,10 @@ test('names DATABASE_URL when it is unset', async () => {
   });
 });
 
+test('admin names dev:admin when DATABASE_URL is unset', async () => {
+  expect((await runAdmin('', 'list-vehicles')).stderr).toContain('npm run dev:admin');
+});
+
 test('names the migrate command when migrations are pending', async () => {
   const { url } = await createDatabase({ isMigrated: false });
 
