@@ -56,7 +56,7 @@ test('lists every invalid cell by its row in the spreadsheet', async () => {
     'row 5, column name: is empty',
     'row 5, column departures: "8:75" is not a time from 00:00 to 27:59, such as 08:15',
     'row 5, column validUntil: "2027-02-01" is before validFrom',
-    'row 6, column validFrom: "1/2/2027" is ambiguous. Write 2027-02-01 or 2027-01-02.',
+    `row 6, column validFrom: "1/2/2027" is ambiguous. Type '2027-02-01 or '2027-01-02, with the apostrophe.`,
     'row 7: has the same kind, name, origin, dayType, validFrom as row 3',
   ]);
 });
@@ -70,6 +70,7 @@ test.each([
   ['a control character', CLEAN_CSV.replace('Hang', '\x1B'), 'contains a control character'],
   ['a long name', CLEAN_CSV.replace('Hang', 'a'.repeat(200)), 'is longer than 200 characters'],
   ['Big5 text', Buffer.from(CLEAN_CSV.replace('往科大', '\xA9\xB9'), 'latin1'), 'is not UTF-8'],
+  ['Chinese saved as question marks', CLEAN_CSV.replace('往科大', '???'), 'has lost its Chinese'],
   ['UTF-16 text', Buffer.from(`\uFEFF${CLEAN_CSV}`, 'utf16le'), 'is not UTF-8'],
   ['over 1 MB', 'a'.repeat(1024 * 1024 + 1), 'exceeds the size limit of 1 MB'],
   ['over 10,000 lines', 'a\n'.repeat(10_001), 'exceeds the limit of 10000 lines'],

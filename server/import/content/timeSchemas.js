@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
 import { z } from 'zod';
 
 import { isYearSupported, listDateReadings, MAX_YEAR, MIN_YEAR } from './listDateReadings.js';
-import { isMeridiemAmbiguous, parseClockTime, splitClockTimes } from './parseClockTimes.js';
+import { listAmbiguousTimes, parseClockTime, splitClockTimes } from './parseClockTimes.js';
 import { listUnique } from '../../collections.js';
 import { rejectValue } from '../schemaHelpers.js';
 
@@ -12,7 +12,7 @@ const HOUR_MINUTES = 60;
 const INVALID_DATE_MESSAGE = `is not a date from ${MIN_YEAR} to ${MAX_YEAR}, such as 2027-02-01`;
 // The time ends the cell, and has a colon or an AM or PM that distinguishes it from a year.
 const TRAILING_TIME_PATTERN =
-  /(?:[\sT]|(?<=日))((?:[上下]午 ?)?\d{1,2}(?::[\d:]+(?: ?[ap]\.?m\.?)?| ?[ap]\.?m\.?))$/i;
+  /(?:[\sT]|(?<=日))((?:[上下]午 ?)?\d{1,2}(?::[\d:]+ ?(?:[ap]\.?m\.?|[上下]午)?| ?[ap]\.?m\.?))$/i;
 const isoInstantSchema = z.union([
   z.iso.datetime({ offset: true }),
   z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
@@ -28,12 +28,13 @@ function formatDeparture(seconds) {
 function parseDepartures(text, context) {
   const tokens = splitClockTimes(text);
   if (tokens.length === 0) return rejectValue(context, 'has no time');
+  const ambiguousTokens = new Set(listAmbiguousTimes(tokens));
   const departures = listUnique(tokens).map((token) => {
     const seconds = parseClockTime(token);
     if (seconds === null || seconds % MINUTE_SECONDS !== 0) {
       return rejectValue(context, 'is not a time from 00:00 to 27:59, such as 08:15', token);
     }
-    if (isMeridiemAmbiguous(token, tokens.at(-1))) {
+    if (ambiguousTokens.has(token)) {
       return rejectValue(context, 'is ambiguous. Add AM or PM, or use 24-hour times.', token);
     }
     return formatDeparture(seconds);
@@ -44,9 +45,10 @@ function parseDepartures(text, context) {
 function parseDate(text, context) {
   const readings = listDateReadings(text);
   if (readings.length === 1) return readings[0];
-  const message =
-    readings.length === 0 ? INVALID_DATE_MESSAGE : `is ambiguous. Write ${readings.join(' or ')}.`;
-  return rejectValue(context, message, text);
+  if (readings.length === 0) return rejectValue(context, INVALID_DATE_MESSAGE, text);
+  // Without the apostrophe, a spreadsheet would save the retyped date in the same ambiguous form.
+  const choices = readings.map((date) => `'${date}`).join(' or ');
+  return rejectValue(context, `is ambiguous. Type ${choices}, with the apostrophe.`, text);
 }
 
 function parseCampusDateTime(text, timeZone, context) {

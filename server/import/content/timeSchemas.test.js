@@ -15,6 +15,7 @@ describe('departures', () => {
     '8:15:00 am',
     '０８：１５',
     '上午 8:15',
+    '8:15:00 上午',
   ])('reads %s as 08:15', (text) => {
     expect(departuresSchema.parse(text)).toEqual(['08:15']);
   });
@@ -57,9 +58,19 @@ describe('departures', () => {
     expect(() => departuresSchema.parse(text)).toThrow('is not a time');
   });
 
-  test('refuses a list in which one PM may apply to several times', () => {
-    expect(() => departuresSchema.parse('5:50, 6:00, 6:10 PM')).toThrow('is ambiguous');
-  });
+  test.each(['5:50, 6:00, 6:10 PM', '5:50 6:10 PM 22:15', '下午5:50、6:00、6:10'])(
+    'refuses %s, in which one PM may apply to several times',
+    (text) => {
+      expect(() => departuresSchema.parse(text)).toThrow('is ambiguous');
+    }
+  );
+
+  test.each(['8:15 5:50 PM', '8:15 下午5:50', '下午5:50 上午8:15', '8:15 上午 5:50 下午'])(
+    'reads %s as a morning and an afternoon time',
+    (text) => {
+      expect(departuresSchema.parse(text)).toEqual(['08:15', '17:50']);
+    }
+  );
 });
 
 describe('dates', () => {
@@ -84,7 +95,7 @@ describe('dates', () => {
   });
 
   test('gives both readings of an ambiguous date', () => {
-    expect(() => dateSchema.parse('01/02/2027')).toThrow('Write 2027-02-01 or 2027-01-02.');
+    expect(() => dateSchema.parse('01/02/2027')).toThrow("Type '2027-02-01 or '2027-01-02,");
   });
 
   test.each(['2027-02-30', '25 Jan', '46537', '2027111', '0227-01-25'])('refuses %s', (text) => {
@@ -99,6 +110,7 @@ describe('dates with times', () => {
     '25/1/2027 6:00:00 PM',
     '25 Jan 2027, 6pm',
     '2027年1月25日下午6:00',
+    '25/1/2027 6:00 下午',
     '2027-01-25T10:00:00Z',
     '2027-01-25T10:00Z',
     '2027-01-25T18:00:00+08:00',
