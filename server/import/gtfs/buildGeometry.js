@@ -5,10 +5,10 @@ import { locateStops } from './locateStops.js';
 import { assertNoProblems, createProblem } from '../ImportError.js';
 
 const MAX_STOP_OFFSET_METERS = 500;
-// The penalty per metre between a stop's candidate progress and its expected progress. Both are
-// small, so that they choose between passes of the line and never pull a stop away from its kerb.
-const DISTANCE_HINT_WEIGHT = 0.25;
-const TIME_HINT_WEIGHT = 0.01;
+// `weight` is the penalty per metre between a stop's candidate progress and its expected progress.
+// Times mislead on a trip that covers part of its shape, so they only choose between close passes.
+const DISTANCE_HINT = { weight: 0.25, maxPenaltyMeters: Infinity };
+const TIME_HINT = { weight: 0.01, maxPenaltyMeters: 15 };
 
 /** Returns a trip's { shape, stopProgressMeters }. Without a shape, straight lines join its stops. */
 export function buildGeometry(trip) {
@@ -49,11 +49,13 @@ function createPenaltyFunction(trip, line) {
   const hasDistances = [...trip.shapePoints, ...trip.stopTimes].every(
     (row) => row.shape_dist_traveled !== undefined
   );
-  const [expectedMeters, weight] = hasDistances
-    ? [estimateProgressFromDistances(trip, line), DISTANCE_HINT_WEIGHT]
-    : [estimateProgressFromTimes(trip, line), TIME_HINT_WEIGHT];
-  return (stopIndex, progressMeters) =>
-    weight * Math.abs(progressMeters - (expectedMeters[stopIndex] ?? progressMeters));
+  const [expectedMeters, { weight, maxPenaltyMeters }] = hasDistances
+    ? [estimateProgressFromDistances(trip, line), DISTANCE_HINT]
+    : [estimateProgressFromTimes(trip, line), TIME_HINT];
+  return (stopIndex, progressMeters) => {
+    const errorMeters = Math.abs(progressMeters - (expectedMeters[stopIndex] ?? progressMeters));
+    return Math.min(weight * errorMeters, maxPenaltyMeters);
+  };
 }
 
 // shape_dist_traveled has no fixed unit, so the shape's own values convert it to metres.

@@ -80,6 +80,13 @@ test.each([
   expect(await readProgressMeters(OUT_AND_BACK_SHAPE, stopTimes)).toEqual([0, 7751, 8858]);
 });
 
+test("a short turn on the whole route's shape ends at its own stop", async () => {
+  // The return pass is 30 m from B.
+  const shape = ['S,22.30,114.2,1', 'S,22.34,114.2,2', 'S,22.30,114.2004,3'];
+
+  expect(await readProgressMeters(shape, ['T,8:00:00,,A,1', 'T,8:03:00,,B,2'])).toEqual([0, 1107]);
+});
+
 test('refuses a shape that runs against its stops', async () => {
   const reading = readProgressMeters(OUT_AND_BACK_SHAPE.slice(1), [
     'T,8:00:00,,A,1',
