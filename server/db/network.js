@@ -50,7 +50,10 @@ function splitTimetables({ utcOffsets, attributions, services, schedules, ...fee
     utc_offsets: utcOffsets,
     attributions: addSortOrder(attributions),
     services: addSortOrder(services),
-    schedules: addSortOrder(schedules).map(({ headwayBands, ...schedule }) => schedule),
+    schedules: addSortOrder(schedules).map(({ headwayBands, ...schedule }) => ({
+      stopDwellsSeconds: null,
+      ...schedule,
+    })),
     headway_bands: schedules.flatMap(({ tripId, headwayBands }) =>
       headwayBands.map((band) => ({ tripId, ...band }))
     ),

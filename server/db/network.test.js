@@ -2,7 +2,7 @@ import { readDataVersion } from './dataVersion.js';
 import { readNetwork, replaceNetwork } from './network.js';
 import { withTransaction } from './pool.js';
 import { campusNetwork } from '../../test/server/campus.js';
-import { setUpFeedReader } from '../../test/server/gtfsFeeds.js';
+import { MINIMAL_TABLES, setUpFeedReader } from '../../test/server/gtfsFeeds.js';
 import { createTestDatabase } from '../../test/server/testDatabase.js';
 import { setUpTestServers } from '../../test/server/testServers.js';
 
@@ -17,6 +17,17 @@ test('there is no network before the first import', async () => {
 
 test('reads back exactly the campus network', async () => {
   expect(await readNetwork(fixture.database.pool)).toEqual(campusNetwork);
+});
+
+test('reads back the dwells that only a later trip has', async () => {
+  const network = await readFeed({
+    trips: [...MINIMAL_TABLES.trips, 'R,weekday,U'],
+    stop_times: [...MINIMAL_TABLES.stop_times, 'U,9:00:00,,A,1', 'U,9:03:00,9:05:00,B,2'],
+  });
+
+  await fixture.importNetwork(network);
+
+  expect(await readNetwork(fixture.database.pool)).toEqual(network);
 });
 
 test('a second import leaves nothing of the first', async () => {

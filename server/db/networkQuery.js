@@ -64,12 +64,13 @@ const SERVICES = `
   FROM services ORDER BY sort_order`;
 
 const SCHEDULES = `
-  SELECT json_build_object(
+  SELECT json_strip_nulls(json_build_object(
     'tripId', trip_id,
     'directionId', direction_id,
     'serviceId', service_id,
     'startSeconds', start_seconds,
     'stopOffsetsSeconds', stop_offsets_seconds,
+    'stopDwellsSeconds', stop_dwells_seconds,
     'stopSequences', stop_sequences,
     'headwayBands', ARRAY(
       SELECT json_build_object(
@@ -77,7 +78,7 @@ const SCHEDULES = `
       )
       FROM headway_bands WHERE trip_id = schedules.trip_id ORDER BY start_seconds
     )
-  )
+  ))
   FROM schedules ORDER BY sort_order`;
 
 /** One statement reads one database snapshot, so it never returns parts of two imports. */

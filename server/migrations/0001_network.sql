@@ -118,6 +118,7 @@ CREATE TABLE schedules (
   service_id text NOT NULL REFERENCES services,
   start_seconds integer NOT NULL CHECK (start_seconds >= 0),
   stop_offsets_seconds integer[] NOT NULL CHECK (0 <= ALL (stop_offsets_seconds)),
+  stop_dwells_seconds integer[] CHECK (0 <= ALL (stop_dwells_seconds)),
   stop_sequences integer[] NOT NULL,
   CONSTRAINT one_offset_per_stop CHECK (
     cardinality(stop_offsets_seconds) = cardinality(stop_sequences)

@@ -30,7 +30,8 @@ function listEstimates(tripUpdate, trip, { networkIndex, header, nowMs }) {
   const measuredAtMs = Math.min(timestampSeconds * SECOND_MS, nowMs);
   // A stale update loses its predictions. Its skipped and passed stops remain true.
   const hasPredictions = isFresh(timestampSeconds, nowMs);
-  let latestMs = -Infinity;
+  // A vehicle that has arrived and not yet departed is at the stop now.
+  let latestMs = measuredAtMs;
   return listRemainingStopTimes(stopTimes, measuredAtMs).map((stopTime) => {
     const { stopIndex, arrivalMs, departureMs } = stopTime;
     if (!hasPredictions || arrivalMs === null) return { stopIndex, estimatedAtMs: null };

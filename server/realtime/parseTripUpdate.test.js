@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
 import { campusNetwork } from '../../test/server/campus.js';
+import { setUpFeedReader, STOP_TIMES_HEADER } from '../../test/server/gtfsFeeds.js';
+import { parseTime } from '../../test/server/liveScenario.js';
 import { NEXT_TRIP, parseEntities, toEpochSeconds } from '../../test/server/operatorFeed.js';
 
 const { stopOffsetsSeconds } = campusNetwork.timetables.schedules.find(
@@ -122,6 +124,44 @@ test('every stop up to the last one that was passed is omitted', () => {
   const update = { stopSequence: 2, departure: { time: toEpochSeconds('10:01:30') } };
 
   expect(Object.keys(parseDelays([update]))[0]).toBe('3');
+});
+
+test('a stop before the first update is omitted once its timetable time has passed', () => {
+  // This trip was due to leave one minute ago, and is due at the second stop at 10:04:13.
+  const trip = { ...NEXT_TRIP, startTime: '10:01:00' };
+
+  const delays = parseDelays([{ stopSequence: 3, arrival: { delay: 0 } }], { trip });
+
+  expect([delays[1], delays[2]]).toEqual([undefined, null]);
+});
+
+describe('a trip that is scheduled to wait at B from 10:00 to 10:10', () => {
+  const readFeed = setUpFeedReader();
+
+  async function parseEstimates(events) {
+    const network = await readFeed({
+      stop_times: [
+        STOP_TIMES_HEADER,
+        'T,9:55:00,,A,1',
+        'T,10:00:00,10:10:00,B,2',
+        'T,10:15:00,,C,3',
+      ],
+    });
+    const tripUpdate = { trip: { tripId: 'T' }, stopTimeUpdate: [{ stopId: 'B', ...events }] };
+    return parseEntities([{ tripUpdate }], { network }).tripUpdates[0].estimates;
+  }
+
+  test('reaches C on time if it leaves B on time', async () => {
+    const estimates = await parseEstimates({ departure: { time: toEpochSeconds('10:10') } });
+
+    expect(estimates.at(-1)).toEqual({ stopIndex: 2, estimatedAtMs: parseTime('10:15') });
+  });
+
+  test('is still at B at 10:02', async () => {
+    const estimates = await parseEstimates({ arrival: { delay: -60 } });
+
+    expect(estimates[0]).toEqual({ stopIndex: 1, estimatedAtMs: parseTime('10:02') });
+  });
 });
 
 test('a stale update keeps its skipped stop but not its predictions', () => {

@@ -19,15 +19,21 @@ function getDelayMs({ time, delay } = {}, scheduledMs) {
   return Math.abs(delayMs) <= MAX_DELAY_MS ? delayMs : null;
 }
 
-function getStopDelays(stopTimeUpdate, scheduledMs, upstreamDelayMs) {
+function getScheduledTimes(trip, stopIndex) {
+  const arrivalMs = getScheduledTimeMs(trip, stopIndex);
+  const dwellSeconds = trip.stopDwellsSeconds?.[stopIndex] ?? 0;
+  return { arrivalMs, departureMs: arrivalMs + dwellSeconds * SECOND_MS };
+}
+
+function getStopDelays(stopTimeUpdate, scheduled, upstreamDelayMs) {
   if (!stopTimeUpdate || stopTimeUpdate.scheduleRelationship === 'SKIPPED') {
     return { arrivalDelayMs: upstreamDelayMs, departureDelayMs: upstreamDelayMs };
   }
   if (stopTimeUpdate.scheduleRelationship === 'NO_DATA') {
     return { arrivalDelayMs: null, departureDelayMs: null };
   }
-  const arrivalDelayMs = getDelayMs(stopTimeUpdate.arrival, scheduledMs);
-  const departureDelayMs = getDelayMs(stopTimeUpdate.departure, scheduledMs);
+  const arrivalDelayMs = getDelayMs(stopTimeUpdate.arrival, scheduled.arrivalMs);
+  const departureDelayMs = getDelayMs(stopTimeUpdate.departure, scheduled.departureMs);
   return {
     arrivalDelayMs: arrivalDelayMs ?? departureDelayMs,
     departureDelayMs: departureDelayMs ?? arrivalDelayMs,
@@ -36,23 +42,30 @@ function getStopDelays(stopTimeUpdate, scheduledMs, upstreamDelayMs) {
 
 /**
  * Returns { stopIndex, isSkipped, arrivalMs, departureMs } for every stop of `trip`. A delay applies
- * until the next StopTimeUpdate that is not SKIPPED. Times are null where the delay is unknown.
+ * until the next StopTimeUpdate that is not SKIPPED. An unknown time is null.
  */
 export function predictStopTimes({ tripUpdate, trip, stopsById }) {
   const updatesByStopIndex = new Map(
     tripUpdate.stopTimeUpdate.map((update) => [findStopIndex(update, trip, stopsById), update])
   );
+  const firstPredictedIndex = trip.direction.stopIds.findIndex((_, stopIndex) => {
+    const update = updatesByStopIndex.get(stopIndex);
+    return update?.arrival ?? update?.departure;
+  });
   let delayMs = getDelayMs({ delay: tripUpdate.delay });
   return trip.direction.stopIds.map((_, stopIndex) => {
     const update = updatesByStopIndex.get(stopIndex);
-    const scheduledMs = getScheduledTimeMs(trip, stopIndex);
-    const { arrivalDelayMs, departureDelayMs } = getStopDelays(update, scheduledMs, delayMs);
+    const scheduled = getScheduledTimes(trip, stopIndex);
+    const { arrivalDelayMs, departureDelayMs } = getStopDelays(update, scheduled, delayMs);
     delayMs = departureDelayMs;
+    // A producer may drop a passed stop's update once the stop's scheduled time has passed too.
+    const fallbackDepartureMs = stopIndex < firstPredictedIndex ? scheduled.departureMs : null;
     return {
       stopIndex,
       isSkipped: update?.scheduleRelationship === 'SKIPPED',
-      arrivalMs: delayMs === null ? null : scheduledMs + arrivalDelayMs,
-      departureMs: delayMs === null ? null : scheduledMs + departureDelayMs,
+      arrivalMs: delayMs === null ? null : scheduled.arrivalMs + arrivalDelayMs,
+      departureMs:
+        delayMs === null ? fallbackDepartureMs : scheduled.departureMs + departureDelayMs,
     };
   });
 }
