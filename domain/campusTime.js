@@ -1,7 +1,12 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { lightFormat } from 'date-fns/lightFormat';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+// date-fns formats in the device's time zone. No zone changes its offset on this date or the next.
+const REFERENCE_MIDNIGHT = new Date(2001, 0, 10);
 
 // Named time zones are unreliable on Hermes, so `timetables.utcOffsets` lists the feed's offsets
 // in chronological order. The first entry also applies before its `fromMs`.
@@ -10,18 +15,14 @@ function getUtcOffsetMs({ utcOffsets }, timeMs) {
   return period.offsetMinutes * MINUTE_MS;
 }
 
-function formatCampusDateTime(timetables, timeMs) {
-  return new Date(timeMs + getUtcOffsetMs(timetables, timeMs)).toISOString();
-}
-
 /** Returns the campus calendar date at `timeMs`, as "yyyy-MM-dd". */
 export function getCampusDate(timetables, timeMs) {
-  return formatCampusDateTime(timetables, timeMs).slice(0, 10);
+  return new Date(timeMs + getUtcOffsetMs(timetables, timeMs)).toISOString().slice(0, 10);
 }
 
 /** Returns the campus clock time at `timeMs`, as "HH:mm". */
 export function formatCampusTime(timetables, timeMs) {
-  return formatCampusDateTime(timetables, timeMs).slice(11, 16);
+  return formatServiceSeconds(getCampusSecondsOfDay(timetables, timeMs));
 }
 
 /** Returns the campus clock time at `timeMs`, as seconds since midnight. */
@@ -31,7 +32,7 @@ export function getCampusSecondsOfDay(timetables, timeMs) {
 
 /** Formats seconds since the start of a service date as "HH:mm". 24:15 becomes "00:15". */
 export function formatServiceSeconds(serviceSeconds) {
-  return new Date(serviceSeconds * SECOND_MS).toISOString().slice(11, 16);
+  return lightFormat(addSeconds(REFERENCE_MIDNIGHT, serviceSeconds), 'HH:mm');
 }
 
 /** Returns the instant that GTFS times on `serviceDate` count from: local noon minus 12 hours. */
