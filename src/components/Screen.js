@@ -1,30 +1,23 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame, useScrollProps } from './ScreenFrame';
 import { SPACING } from '../styles/tokens';
 
-/** Scrolls its children inside the safe area, between a fixed `header` and a fixed `footer`. */
+/** A screen whose children scroll. A long list needs ListScreen instead. */
 export function Screen({ header, footer, children, ...scrollViewProps }) {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = SPACING.lg + (footer ? 0 : insets.bottom);
+  const scrollProps = useScrollProps({ hasFooter: Boolean(footer) });
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}>
-      {header}
+    <ScreenFrame header={header} footer={footer}>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        {...scrollProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
         {...scrollViewProps}>
         {children}
       </ScrollView>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
-    </View>
+    </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: { gap: SPACING.md },
 });

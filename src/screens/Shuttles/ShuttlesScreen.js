@@ -1,48 +1,50 @@
-import { SHUTTLE_KINDS } from '@yau-lok/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ShuttleTimetables } from './ShuttleTimetables';
-import { ShuttlesSkeleton } from './ShuttlesSkeleton';
+import { FirstShuttleCard } from './FirstShuttleCard';
+import { HolidayCalendarNotice } from './HolidayCalendarNotice';
+import { LastUpdated } from './LastUpdated';
+import { NoShuttles } from './NoShuttles';
+import { OriginSection } from './OriginSection';
+import { ShuttlesHeader } from './ShuttlesHeader';
+import { getShuttleTimetable } from './shuttleSchedules';
+import { useDayTypeSelection } from './useDayTypeSelection';
 import { useShuttles } from '../../api/contentResources';
-import { Button } from '../../components/Button';
-import { ContentStatus } from '../../components/ContentStatus';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { DayTypeSelector } from '../../components/DayTypeSelector';
+import { ListScreen } from '../../components/ListScreen';
 import { PullToRefresh } from '../../components/PullToRefresh';
-import { Screen } from '../../components/Screen';
-import { ScreenTitle } from '../../components/ScreenTitle';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { ServiceAlerts } from '../../components/ServiceAlerts/ServiceAlerts';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useNetwork } from '../../hooks/useNetwork';
 
-export function ShuttlesScreen({ navigation }) {
-  const { t } = useTranslation();
+export function ShuttlesScreen() {
+  const { timetables } = useNetwork();
   const [kind, setKind] = useState('campus');
   const shuttles = useShuttles();
-  const services = shuttles.records?.filter((service) => service.kind === kind);
+  const services = shuttles.records?.filter((service) => service.kind === kind) ?? [];
+  const isPublished = services.length > 0;
+  const { currentDayType, dayType, selectDayType } = useDayTypeSelection(services);
+  const { date, originGroups } = useClockValue((nowMs) =>
+    getShuttleTimetable({ services, timetables, dayType, nowMs })
+  );
   return (
-    <Screen refreshControl={<PullToRefresh />}>
-      <ScreenTitle>{t('shuttles.title')}</ScreenTitle>
-      <SegmentedControl
-        label={t('shuttles.kind')}
-        options={SHUTTLE_KINDS.map((value) => ({ value, label: t(`shuttles.kinds.${value}`) }))}
-        value={kind}
-        onChange={setKind}
-      />
-      <ServiceAlerts routeIds={[]} />
-      <ContentStatus content={shuttles} keyPrefix="shuttles" skeleton={<ShuttlesSkeleton />} />
-      {services?.length > 0 && <ShuttleTimetables services={services} />}
-      {services?.length === 0 && (
-        <EmptyState
-          icon="calendar-blank"
-          title={t('shuttles.unpublished.title')}
-          description={t('shuttles.unpublished.description')}>
-          <Button
-            label={t('links.title')}
-            variant="tonal"
-            onPress={() => navigation.navigate('More')}
-          />
-        </EmptyState>
-      )}
-    </Screen>
+    <ListScreen
+      refreshControl={<PullToRefresh />}
+      ListHeaderComponent={
+        <>
+          <ShuttlesHeader shuttles={shuttles} kind={kind} onChangeKind={setKind} />
+          {isPublished && (
+            <>
+              <DayTypeSelector value={dayType} onChange={selectDayType} />
+              <HolidayCalendarNotice />
+              {dayType === currentDayType && <FirstShuttleCard services={services} />}
+            </>
+          )}
+        </>
+      }
+      data={originGroups}
+      keyExtractor={([{ service }]) => service.origin}
+      renderItem={({ item }) => <OriginSection schedules={item} services={services} />}
+      ListEmptyComponent={shuttles.records && <NoShuttles isPublished={isPublished} date={date} />}
+      ListFooterComponent={isPublished && <LastUpdated services={services} />}
+    />
   );
 }

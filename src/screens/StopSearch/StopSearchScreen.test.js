@@ -112,6 +112,7 @@ describe('nearby stops', () => {
     await renderApp({ path, responses: { '/stops/hkust-north/arrivals': arrivals } });
 
     await showNearbyStops();
+    await screen.findByLabelText(/estimated$/);
 
     expect(screen.getAllByLabelText(/ away, /)[0]).toHaveAccessibleName(
       'HKUST (North), 0 m away, Route 11-M, To Hang Hau Station, arriving in 2 minutes, estimated'

@@ -20,11 +20,17 @@ function createNearbyScene(name, sessionValues, expectedKey) {
   };
 }
 
+async function crashSearch(app) {
+  await app.page.evaluate(() => delete String.prototype.normalize);
+  await searchFor('tai po', 'common.crash.title')(app);
+}
+
 export const scenes = [
   { name: 'search-start', options: { path }, open: waitForText('search.nearbyStops') },
-  { name: 'search-by-name', options: { path }, open: searchFor('tai po', 'routeMap.stops') },
+  { name: 'search-by-name', options: { path }, open: searchFor('tai po', 'search.stops') },
   { name: 'search-by-route', options: { path }, open: searchFor('11m', 'search.routes') },
   { name: 'search-no-results', options: { path }, open: searchFor('Mong Kok', 'search.noResults') },
+  { name: 'search-crash', options: { path }, open: crashSearch },
   createNearbyScene('search-nearby', { position: '22.3365,114.2635' }, 'arrivals.estimated'),
   createNearbyScene(
     'search-nearby-empty',
