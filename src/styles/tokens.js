@@ -2,6 +2,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { tile: 12, card: 18, panel: 24, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const COMPACT_WINDOW_WIDTH = 360;
+export const COMPACT_WINDOW_HEIGHT = 640;
 
 export const FONT_FAMILY = 'Figtree';
 export const FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700' };

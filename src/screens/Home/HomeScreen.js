@@ -8,17 +8,16 @@ import { SearchBar } from './SearchBar';
 import { MapScreen } from '../../components/Map/MapScreen';
 import { RouteChips } from '../../components/RouteChips';
 import { isScreenReaderOnAtom } from '../../state/device';
-import { MAP_OVERLAY_SHADOW, RADIUS } from '../../styles/tokens';
+import { COMPACT_WINDOW_HEIGHT, MAP_OVERLAY_SHADOW, RADIUS } from '../../styles/tokens';
 
 const MAP_HEIGHT_RATIO = 0.33;
-// A shorter window cannot show both the map and a whole favourite.
-const MIN_WINDOW_HEIGHT_WITH_MAP = 640;
 
 export function HomeScreen({ navigation }) {
   const { colors } = useTheme();
   const region = useHomeRegion();
   const isScreenReaderOn = useAtomValue(isScreenReaderOnAtom);
-  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_MAP;
+  // A short window cannot show both the map and a whole favourite.
+  const isWindowShort = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <MapScreen
       header={

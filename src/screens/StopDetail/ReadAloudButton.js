@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeVisit } from '../../arrivals/arrivalText';
@@ -16,15 +17,17 @@ export function ReadAloudButton({ stop, visits, feed }) {
   const localize = useLocalize();
   const runtime = useRuntime();
   const { timetables } = useNetwork();
-  const [hasSpoken, setHasSpoken] = useState(false);
+  const hasSpokenRef = useRef(false);
 
   // Leaving the stop ends its reading, and must not cut off a trip's announcement otherwise.
-  useEffect(() => {
-    if (!hasSpoken) return;
-    return () => {
-      runtime.adapters.speech.stop();
-    };
-  }, [hasSpoken, runtime]);
+  useFocusEffect(
+    useCallback(() => {
+      return () => {
+        if (hasSpokenRef.current) runtime.adapters.speech.stop();
+        hasSpokenRef.current = false;
+      };
+    }, [runtime])
+  );
 
   function speakArrivals() {
     const nowMs = getNowMs(runtime.store);
@@ -37,7 +40,7 @@ export function ReadAloudButton({ stop, visits, feed }) {
       ),
     ];
     speakText(runtime, sentences.join(t('common.sentenceSeparator')));
-    setHasSpoken(true);
+    hasSpokenRef.current = true;
   }
 
   return (

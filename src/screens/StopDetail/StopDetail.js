@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { FavouriteButton } from './FavouriteButton';
 import { FavouriteRoutes } from './FavouriteRoutes';
 import { ReadAloudButton } from './ReadAloudButton';
-import { ReminderButtons } from './ReminderButtons';
+import { ReminderButton } from './ReminderButton';
 import { StopHeading } from './StopHeading';
 import { useStopArrivals, useTraffic } from '../../api/liveResources';
 import { getTrafficLevel, isVisitBoardable } from '../../arrivals/stopVisits';
@@ -16,6 +17,7 @@ import { ServiceAlerts } from '../../components/ServiceAlerts/ServiceAlerts';
 import { StatusBanner } from '../../components/StatusBanner';
 import { TitleBar } from '../../components/TitleBar';
 import { useStopVisits } from '../../hooks/useStopVisits';
+import { COMPACT_WINDOW_HEIGHT } from '../../styles/tokens';
 
 /** Puts the direction that the rider came from first, then the rest of its route. */
 function sortByOrigin(visits, { routeId, directionId }) {
@@ -33,6 +35,9 @@ export function StopDetail({ stop, origin }) {
   const traffic = useTraffic([...new Set(servedVisits.map(({ route }) => route.id))]);
   const [reminderVisit] = sortByOrigin(visits, origin).filter(isVisitBoardable);
   const originRouteId = stop.routeIds.includes(origin.routeId) ? origin.routeId : null;
+  // In a short window, two fixed buttons would hide the times, so the second scrolls with them.
+  const isWindowShort = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const getOffButton = reminderVisit && <ReminderButton type="getoff" visit={reminderVisit} />;
 
   return (
     <Screen
@@ -42,7 +47,14 @@ export function StopDetail({ stop, origin }) {
           action={<FavouriteButton stop={stop} routeId={originRouteId} />}
         />
       }
-      footer={reminderVisit && <ReminderButtons visit={reminderVisit} />}
+      footer={
+        reminderVisit && (
+          <>
+            <ReminderButton type="arrival" visit={reminderVisit} />
+            {!isWindowShort && getOffButton}
+          </>
+        )
+      }
       refreshControl={<PullToRefresh />}>
       <StopHeading
         stop={stop}
@@ -65,6 +77,7 @@ export function StopDetail({ stop, origin }) {
           <NoServiceRow feed={feed} visit={visit} />
         </Card>
       ))}
+      {isWindowShort && getOffButton}
     </Screen>
   );
 }

@@ -165,11 +165,11 @@ describe('Read aloud', () => {
     expect(adapters.speech.speak).not.toHaveBeenCalled();
   });
 
-  test('stops when the rider leaves the stop', async () => {
+  test.each(['Back', 'Remind me to leave'])('stops when the rider taps %s', async (name) => {
     const { adapters } = await renderStop();
     await pressControl('Read aloud');
 
-    await pressControl('Back');
+    await pressControl(name);
 
     expect(adapters.speech.stop).toHaveBeenCalled();
   });
