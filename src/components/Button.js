@@ -1,3 +1,4 @@
+import Color from 'color';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '../styles/tokens';
 
 const HEIGHT = 52;
+const RIPPLE_OPACITY = 0.2;
 const COLORS_BY_VARIANT = {
   filled: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'primary' },
@@ -23,6 +25,7 @@ export function Button({ label, icon, variant = 'filled', isCompact, style, ...t
   return (
     <Touchable
       aria-label={label}
+      rippleColor={Color(colors[foreground]).alpha(RIPPLE_OPACITY).string()}
       style={[
         styles.button,
         { backgroundColor: colors[background] },

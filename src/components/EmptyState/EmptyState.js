@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, description, children }) {
             </AppText>
           )}
         </View>
-        {children}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </Card>
   );
@@ -30,4 +30,5 @@ export function EmptyState({ icon, title, description, children }) {
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl },
   text: { width: '100%', maxWidth: 264, gap: SPACING.xs },
+  actions: { minWidth: 180, maxWidth: '100%', gap: SPACING.sm },
 });

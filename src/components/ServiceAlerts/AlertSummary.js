@@ -13,7 +13,7 @@ import { Sheet } from '../Sheet';
 import { Touchable } from '../Touchable';
 
 // A long title must not push the times off the screen. The sheet has the full text.
-const MAX_TITLE_LINES = 2;
+const MAX_TITLE_LINES = 4;
 
 /** Names the first of `alerts`, and opens all of them in a sheet. */
 export function AlertSummary({ alerts, style }) {
