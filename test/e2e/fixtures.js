@@ -7,14 +7,10 @@ import { getChromiumLaunchOptions } from '../../dev/chromium.js';
 import { parseConfig } from '../../server/config.js';
 import { startServer } from '../../server/startServer.js';
 import { NOW_MS } from '../fixtures/time.js';
+import { SERVER_ENV } from '../server/serverEnvironment.js';
 
 function startApi(databaseUrl, getNowMs) {
-  const environment = {
-    DATABASE_URL: databaseUrl,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'silent',
-  };
+  const environment = { ...SERVER_ENV, DATABASE_URL: databaseUrl, LOG_LEVEL: 'silent' };
   return startServer({ config: parseConfig(environment), getNowMs });
 }
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
 import { test } from './fixtures.js';
-import { runAdmin } from './support/campusDatabase.js';
+import { runAdmin } from '../../dev/runAdmin.js';
 
 async function importShuttles(database, departures) {
   const csvPath = test.info().outputPath('shuttles.csv');
@@ -11,7 +11,7 @@ async function importShuttles(database, departures) {
     `campus,To HKUST,Diamond Hill,weekday,${departures},Monday to Friday`,
   ];
   await writeFile(csvPath, lines.join('\n'));
-  await runAdmin(database, 'import-shuttles', csvPath);
+  expect(await runAdmin(database.url, 'import-shuttles', csvPath)).toMatchObject({ exitCode: 0 });
 }
 
 function getNextDeparture(page) {

@@ -50,7 +50,7 @@ export const scenes = [
   },
   {
     name: 'stop-longest-name',
-    options: { path: `stop/${LONGEST_NAME_STOP_ID}` },
+    options: { path: `stop/${LONGEST_NAME_STOP_ID}`, failure: 'offline' },
     open: waitForText('arrivals.scheduled'),
   },
   {

@@ -59,6 +59,14 @@ function createDownloadScenes(path, resource, storedRecords) {
   ];
 }
 
+function createAlertScene(name, path) {
+  return {
+    name: `${name}-service-alert`,
+    options: { path, prepare: serveJson('/alerts', ALERTS) },
+    open: ({ page }) => page.getByRole('button', { name: ALERTS[0].title }).waitFor(),
+  };
+}
+
 function createBrowserScene(name, handlePageRequest, waitUntilReady) {
   return {
     name: `browser-${name}`,
@@ -96,11 +104,10 @@ export const scenes = [
     await pressControl(t('common.dayTypes.saturday'), 'radio');
   }),
   ...createDownloadScenes('shuttles', 'shuttles', [buildShuttle({ validUntil: '2027-05-31' })]),
-  {
-    name: 'shuttles-service-alert',
-    options: { path: 'shuttles', prepare: serveJson('/alerts', ALERTS) },
-    open: ({ page }) => page.getByText(ALERTS[0].title).waitFor(),
-  },
+  createAlertScene('home', ''),
+  createAlertScene('stop', 'stop/hkust-north'),
+  createAlertScene('route', 'route/11M'),
+  createAlertScene('shuttles', 'shuttles'),
   {
     name: 'service-alert-details',
     options: { prepare: serveJson('/alerts', ALERTS) },

@@ -1,6 +1,4 @@
 import { DAY_MS, MINUTE_MS } from '@yau-lok/domain';
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 
 import { prepareDatabase } from '../../../dev/launcher/prepareDatabase.js';
 import { generateTraces } from '../../../dev/simulator/generateTraces.js';
@@ -18,15 +16,11 @@ const JAMS = [
   { ...JAM, fromMeters: 5450, toMeters: 5720, speedMetersPerSecond: 1.2 },
 ];
 
-export function runAdmin(database, ...args) {
-  const env = { ...process.env, DATABASE_URL: database.url };
-  return promisify(execFile)('node', ['server/cli/admin.js', ...args], { env });
-}
-
-/** Creates a throwaway database with the campus network and the sample content. */
+/** Creates a throwaway database with the campus network, the sample shuttles and no alerts. */
 export async function createCampusDatabase() {
   const database = await createTestDatabase();
   await prepareDatabase(database.pool, NOW_MS - 7 * DAY_MS);
+  await database.pool.query('DELETE FROM service_alerts');
   return database;
 }
 
