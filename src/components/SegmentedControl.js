@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 import { RADIUS, SPACING } from '../styles/tokens';
 
@@ -20,7 +21,7 @@ export function SegmentedControl({ label, options, value, onChange, palette }) {
     selectedLabel: colors.onSurface,
   };
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: track }]}>
+    <TabList aria-label={label} style={[styles.track, { backgroundColor: track }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,7 +41,7 @@ export function SegmentedControl({ label, options, value, onChange, palette }) {
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

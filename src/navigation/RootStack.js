@@ -35,7 +35,12 @@ export function RootStack() {
       <Stack.Group screenLayout={({ children }) => <TripBarLayout>{children}</TripBarLayout>}>
         <Stack.Screen name="StopSearch" component={StopSearchScreen} />
         <Stack.Screen name="StopDetail" component={StopDetailScreen} />
-        <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+        <Stack.Screen
+          name="RouteMap"
+          component={RouteMapScreen}
+          // From iOS 26, a swipe anywhere goes back by default, which competes with panning the map.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="RouteTimetable" component={RouteTimetableScreen} />
         <Stack.Screen name="Browser" component={BrowserScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

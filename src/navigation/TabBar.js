@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TabList } from '../components/TabList';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SPACING } from '../styles/tokens';
 
@@ -43,8 +44,7 @@ function Tab({ name, isSelected, onPress }) {
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
   return (
-    <View
-      role="tablist"
+    <TabList
       testID="tab-bar"
       style={[
         styles.bar,
@@ -62,7 +62,7 @@ export function TabBar({ state, navigation, insets }) {
           onPress={() => navigation.navigate(name)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 

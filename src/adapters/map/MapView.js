@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMapView from 'react-native-maps';
 import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createGoogleMapStyle } from './googleMapStyle';
 
@@ -14,7 +15,22 @@ function getMutedMapProps(colors) {
   });
 }
 
-function ThemedMapView({ theme, region, padding, isAnimated, showsUserLocation, children }) {
+// Apple Maps takes the padding as layout margins, to which UIKit adds the safe area.
+function getMapPadding({ top, bottom }, insets) {
+  const systemTopPadding = Platform.OS === 'ios' ? insets.top : 0;
+  return { top: Math.max(0, top - systemTopPadding), bottom, left: 0, right: 0 };
+}
+
+function ThemedMapView({
+  theme,
+  region,
+  padding,
+  isAnimated,
+  isScreenFocused,
+  showsUserLocation,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -27,13 +43,16 @@ function ThemedMapView({ theme, region, padding, isAnimated, showsUserLocation, 
     return () => cancelAnimationFrame(frameId);
   }, [isReady, region, padding.top, isAnimated]);
 
+  // Android detaches a covered screen. A map that is detached before it is ready, as when a
+  // notification launches the app, never draws its lines and markers.
+  if (!isScreenFocused && !isReady) return null;
   return (
     <NativeMapView
       ref={mapRef}
       testID="map"
       style={StyleSheet.absoluteFill}
       initialRegion={region}
-      mapPadding={isReady ? { left: 0, right: 0, ...padding } : undefined}
+      mapPadding={isReady ? getMapPadding(padding, insets) : undefined}
       userInterfaceStyle={theme.dark ? 'dark' : 'light'}
       {...getMutedMapProps(theme.colors)}
       showsUserLocation={showsUserLocation}
@@ -50,7 +69,7 @@ function ThemedMapView({ theme, region, padding, isAnimated, showsUserLocation, 
   );
 }
 
-/** Fits each new `region` inside `padding`, which is { top, bottom }. */
+/** Starts at the top of the window. Fits each new `region` inside `padding`: { top, bottom }. */
 export function MapView(props) {
   const theme = useTheme();
   // Android reads `userInterfaceStyle` only when it creates the map.

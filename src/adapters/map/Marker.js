@@ -29,7 +29,7 @@ export function Marker({ position, size, label, zIndex, onPress, children }) {
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       accessibilityLabel={label}
-      // TalkBack reads only the title.
+      // Neither native map passes `accessibilityLabel` on. Screen readers read the title.
       title={label}
       tracksViewChanges={!isPainted}
       onPress={onPress}>

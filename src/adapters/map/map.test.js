@@ -6,6 +6,7 @@ import NativeMapView, {
   Polyline as NativePolyline,
 } from 'react-native-maps';
 import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { map } from '.';
 import { DARK_THEME, LIGHT_THEME } from '../../styles/themes';
@@ -15,21 +16,29 @@ jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 
 const { MapView, Marker, Polyline } = map;
 const REGION = { latitude: 22.33, longitude: 114.26, latitudeDelta: 0.01, longitudeDelta: 0.01 };
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const SIZE = { width: 44, height: 44 };
 
 function TestMap({ theme = LIGHT_THEME, markerText = '8 s', onMarkerPress, ...mapProps }) {
   return (
     <ThemeProvider theme={theme}>
-      <MapView region={REGION} padding={{ top: 170, bottom: 48 }} isAnimated {...mapProps}>
-        <Polyline shape={[[22.3, 114.2]]} color="#0B7A4B" width={5} />
-        <Marker
-          position={{ lat: 22.3, lon: 114.2 }}
-          size={SIZE}
-          label="Route 11"
-          onPress={onMarkerPress}>
-          <Text>{markerText}</Text>
-        </Marker>
-      </MapView>
+      <SafeAreaInsetsContext value={INSETS}>
+        <MapView
+          region={REGION}
+          padding={{ top: 170, bottom: 48 }}
+          isAnimated
+          isScreenFocused
+          {...mapProps}>
+          <Polyline shape={[[22.3, 114.2]]} color="#0B7A4B" width={5} />
+          <Marker
+            position={{ lat: 22.3, lon: 114.2 }}
+            size={SIZE}
+            label="Route 11"
+            onPress={onMarkerPress}>
+            <Text>{markerText}</Text>
+          </Marker>
+        </MapView>
+      </SafeAreaInsetsContext>
     </ThemeProvider>
   );
 }
@@ -84,13 +93,34 @@ test('keeps north up', () => {
   expect(getHostMap().props).toMatchObject({ rotateEnabled: false, pitchEnabled: false });
 });
 
-test('sets the padding only once the map is ready', () => {
+test('sets no padding before the map is ready', () => {
   render(<TestMap />);
+
   expect(getHostMap().props.mapPadding).toBeUndefined();
+});
 
-  fireEvent(getHostMap(), 'mapReady');
+test('leaves the safe area out of the padding on iOS, which adds it', () => {
+  const top = Platform.select({ ios: 123, android: 170 });
 
-  expect(getHostMap()).toHaveProp('mapPadding', { top: 170, bottom: 48, left: 0, right: 0 });
+  renderReadyMap();
+
+  expect(getHostMap()).toHaveProp('mapPadding', { top, bottom: 48, left: 0, right: 0 });
+});
+
+test('unmounts a map whose screen is covered before it is ready', () => {
+  render(<TestMap />);
+
+  screen.rerender(<TestMap isScreenFocused={false} />);
+
+  expect(screen.queryByTestId('map')).toBeNull();
+});
+
+test('keeps a ready map while its screen is covered', () => {
+  renderReadyMap();
+
+  screen.rerender(<TestMap isScreenFocused={false} />);
+
+  expect(getHostMap()).toBeOnTheScreen();
 });
 
 test('mounts a new dark map when the theme changes', () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ const PANEL_OVERLAP = 2 * RADIUS.panel;
 export function MapCanvas({ region, height, paddingTop, isCovered, children }) {
   const { MapView } = useAdapters().map;
   const { colors } = useTheme();
+  const isScreenFocused = useIsFocused();
   const isReduceMotionOn = useAtomValue(isReduceMotionOnAtom);
   // On iOS, showing the rider's location would prompt for a permission that is not yet granted.
   const isLocationGranted = useLocationPermission() === 'granted';
@@ -36,6 +38,7 @@ export function MapCanvas({ region, height, paddingTop, isCovered, children }) {
         region={override?.replacedRegion === region ? override.region : region}
         padding={{ top: paddingTop, bottom: PANEL_OVERLAP }}
         isAnimated={!isReduceMotionOn}
+        isScreenFocused={isScreenFocused}
         showsUserLocation={isLocationGranted}>
         {children}
       </MapView>
