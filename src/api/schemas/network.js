@@ -88,7 +88,7 @@ export function isNetworkConsistent({ routes, stops, timetables }) {
 }
 
 export const networkSchema = v.object({
-  snapshotId: v.optional(v.string()),
+  snapshotId: v.string(),
   routes: routesSchema,
   stops: stopsSchema,
   timetables: timetablesSchema,
