@@ -2,14 +2,14 @@ import {
   formatCampusTime,
   getArrivalTimeMs,
   isTimetableExpired,
-  MINUTE_MS,
   selectNextArrivals,
 } from '@yau-lok/domain';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 const SERVICE_WINDOW_MINUTES = 90;
 
 export function getWaitMinutes(timeMs, nowMs) {
-  return Math.ceil((timeMs - nowMs) / MINUTE_MS);
+  return differenceInMinutes(timeMs, nowMs, { roundingMethod: 'ceil' });
 }
 
 /** `kind` is "arriving", "countdown" (with `waitMinutes`) or "clock" (with `clockTime`). */

@@ -5,7 +5,8 @@ import {
   listTripsOnDate,
 } from '@yau-lok/domain';
 import { secondsInMinute } from 'date-fns/constants';
-import { startOfMinute } from 'date-fns/startOfMinute';
+
+import { getMinuteStartMs } from '../state/clock';
 
 // A departure is one trip at one visit: { serviceDate, timeMs, clockTime, headwayMinutes }.
 // `headwayMinutes` is null for a trip that runs at a fixed time.
@@ -33,7 +34,7 @@ export function listDepartures(timetables, { direction, stopIndex }, serviceDate
 
 /** Returns the first departure in or after the current minute, or null if none is left tomorrow. */
 export function findNextDeparture(timetables, { direction, stopIndex }, nowMs) {
-  const minuteStartMs = startOfMinute(nowMs).getTime();
+  const minuteStartMs = getMinuteStartMs(nowMs);
   const remainingTrips = listScheduledTrips(timetables, direction.id, nowMs).filter(
     (trip) => getScheduledTimeMs(trip, stopIndex) >= minuteStartMs
   );
@@ -47,22 +48,10 @@ export function getDepartureStatus({ serviceDate, timeMs }, nextDeparture) {
   return timeMs === nextDeparture.timeMs ? 'next' : 'past';
 }
 
-/**
- * Splits `departures` into bands of one headway, as { key, isPast, headwayMinutes, departures }.
- * `nextDeparture` starts a band, so that no past times come before it.
- */
-export function listHeadwayBands(departures, nextDeparture) {
-  const bands = [];
-  for (const departure of departures) {
-    const { headwayMinutes } = departure;
-    const isPast = getDepartureStatus(departure, nextDeparture) === 'past';
-    const band = bands.at(-1);
-    if (band?.headwayMinutes === headwayMinutes && band.isPast === isPast) {
-      band.departures.push(departure);
-    } else {
-      bands.push({ isPast, headwayMinutes, departures: [departure] });
-    }
-  }
-  // The key is the end of the band that stays the same as time passes.
-  return bands.map((band) => ({ ...band, key: band.departures.at(band.isPast ? 0 : -1).timeMs }));
+/** Returns the `departures` prop of DepartureGrid. */
+export function listDepartureTiles(departures, nextDeparture) {
+  return departures.map((departure) => ({
+    time: departure.clockTime,
+    status: getDepartureStatus(departure, nextDeparture),
+  }));
 }

@@ -1,4 +1,4 @@
-import { findNextDeparture, listDepartures, listHeadwayBands } from './departures';
+import { findNextDeparture } from './departures';
 import { getVisit, NETWORK } from '../../test/fixtures/appNetwork';
 
 const { timetables } = NETWORK;
@@ -7,12 +7,6 @@ const CAMPUS_VISIT = getVisit('11M_1', 0);
 
 function findNextAt(campusTime) {
   return findNextDeparture(timetables, CAMPUS_VISIT, Date.parse(`${campusTime}+08:00`));
-}
-
-function describeBands(visit, nextDeparture) {
-  return listHeadwayBands(listDepartures(timetables, visit, MONDAY), nextDeparture).map(
-    ({ departures, headwayMinutes }) => `${departures[0].clockTime} every ${headwayMinutes}`
-  );
 }
 
 test('keeps a departure as the next one until its minute ends', () => {
@@ -32,18 +26,4 @@ test('finds the first departure of the morning after the last one', () => {
 
 test('finds no departure after the calendar ends', () => {
   expect(findNextAt('2028-01-10T10:00:00')).toBeNull();
-});
-
-test('merges adjacent bands that have one headway', () => {
-  expect(describeBands(getVisit('11_0', 0), null).slice(3, 5)).toEqual([
-    '16:45 every 5',
-    '21:00 every 8',
-  ]);
-});
-
-test('starts a band at the next departure', () => {
-  expect(describeBands(CAMPUS_VISIT, findNextAt(`${MONDAY}T12:01:00`)).slice(1, 3)).toEqual([
-    '10:00 every 5',
-    '12:05 every 5',
-  ]);
 });

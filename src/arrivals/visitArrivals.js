@@ -1,7 +1,8 @@
-import { computeScheduledArrivals, listScheduledTrips, MINUTE_MS } from '@yau-lok/domain';
+import { computeScheduledArrivals, listScheduledTrips } from '@yau-lok/domain';
 
 import { getArrivalsDisplay } from './arrivalDisplay';
 import { isRecordOfVisit } from './stopVisits';
+import { getMinuteStartMs } from '../state/clock';
 
 // More than are shown, so that a cached list stays full as arrivals pass during its minute.
 const CACHED_ARRIVAL_COUNT = 6;
@@ -16,7 +17,7 @@ export function listScheduledArrivals({ timetables, visit, nowMs, limit }) {
 }
 
 function getCachedScheduledArrivals({ timetables, visit, nowMs }) {
-  const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
+  const minuteStartMs = getMinuteStartMs(nowMs);
   if (cache.timetables !== timetables || cache.minuteStartMs !== minuteStartMs) {
     cache = { timetables, minuteStartMs, arrivalsByVisitKey: new Map() };
   }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listDepartures } from '../../arrivals/departures';
+import { FirstDepartures } from './FirstDepartures';
 import { toBoardableVisit } from '../../arrivals/routeVisit';
-import { Departures } from '../../components/Departures/Departures';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -28,15 +27,7 @@ function NextService({ selectedVisit }) {
         title={t('arrivals.noService')}
         description={description}
       />
-      {nextDeparture && (
-        <View style={styles.section}>
-          <SectionHeading>{t('timetable.departuresFrom', { stop })}</SectionHeading>
-          <Departures
-            departures={listDepartures(network.timetables, visit, nextDeparture.serviceDate)}
-            nextDeparture={nextDeparture}
-          />
-        </View>
-      )}
+      {nextDeparture && <FirstDepartures visit={visit} nextDeparture={nextDeparture} />}
     </>
   );
 }
@@ -64,5 +55,5 @@ export function NoServiceNotice({ status, selectedVisit }) {
 
 const styles = StyleSheet.create({
   notice: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-  section: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  section: { paddingHorizontal: SPACING.md },
 });

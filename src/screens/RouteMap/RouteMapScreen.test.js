@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { applyChange, pressControl, renderApp } from '../../../test/app/renderApp';
+import { advanceSeconds, applyChange, pressControl, renderApp } from '../../../test/app/renderApp';
 import { buildTraffic } from '../../../test/fixtures/records';
 
 const path = 'route/11M';
@@ -81,6 +81,23 @@ test('shows a route without service with its first departure and its timetable',
   expect(screen.getByText('No service at this time')).toBeOnTheScreen();
   expect(screen.getByText('First minibus leaves HKUST (South) at 00:13')).toBeOnTheScreen();
   expect(screen.getByLabelText('00:13, next departure')).toBeOnTheScreen();
+});
+
+test('leads from the first departures of a day route at night to its timetable', async () => {
+  await renderApp({ path, nowMs: Date.parse('2027-01-12T02:00:00+08:00'), isOnline: false });
+
+  await pressControl('See the full timetable');
+
+  expect(screen.getByLabelText('First minibus, 06:40')).toBeOnTheScreen();
+});
+
+test('starts to list times when the first departure is 90 minutes away', async () => {
+  const nowMs = Date.parse('2027-01-11T22:42:59+08:00');
+  await renderApp({ path: 'route/11S', nowMs, isOnline: false });
+
+  await advanceSeconds(60);
+
+  expect(screen.getByLabelText(/in 90 minutes, scheduled, at HKUST/)).toBeOnTheScreen();
 });
 
 test('says that an expired timetable is out of date, not that there is no service', async () => {

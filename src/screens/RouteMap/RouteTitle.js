@@ -9,6 +9,9 @@ import { useLocalize } from '../../hooks/useLocalize';
 import { useNetwork } from '../../hooks/useNetwork';
 import { joinPhrases } from '../../locales/languages';
 
+// A longer name fits one line of a 390 pt bar only in smaller type.
+const MAX_LARGE_NAME_LENGTH = 28;
+
 /** The route's name, above its current headway and its full fare. */
 export function RouteTitle({ visit, style }) {
   const { t, i18n } = useTranslation();
@@ -29,7 +32,11 @@ export function RouteTitle({ visit, style }) {
   ]);
   return (
     <View accessible role="heading" aria-label={label} style={style}>
-      <AppText weight="semibold">{name}</AppText>
+      <AppText
+        variant={name.length > MAX_LARGE_NAME_LENGTH ? 'footnote' : 'body'}
+        weight="semibold">
+        {name}
+      </AppText>
       <AppText variant="footnote" color="onSurfaceVariant">
         {[describeService('timetable.headway'), fare].filter(Boolean).join(' · ')}
       </AppText>

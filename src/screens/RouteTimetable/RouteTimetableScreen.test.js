@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { advanceSeconds, pressControl, renderApp } from '../../../test/app/renderApp';
@@ -30,6 +31,24 @@ test('moves the mark to the following departure as time passes', async () => {
   await advanceSeconds(1);
 
   expect(screen.getByLabelText(/next departure/)).toHaveTextContent(/^16:10/);
+});
+
+test('does not re-render the list at a clock tick between departures', async () => {
+  await renderApp({ path });
+  const { props } = screen.UNSAFE_getByType(FlashList.type);
+
+  await advanceSeconds(61);
+
+  expect(screen.UNSAFE_getByType(FlashList.type).props).toBe(props);
+});
+
+test('changes to the Saturday timetable once the last minibus of Friday has left', async () => {
+  await renderApp({ path, nowMs: Date.parse('2027-01-16T00:00:59+08:00') });
+  expect(screen.getByRole('radio', { name: 'Weekday' })).toBeChecked();
+
+  await advanceSeconds(1);
+
+  expect(screen.getByRole('radio', { name: 'Saturday' })).toBeChecked();
 });
 
 test('shows another day type without a next departure', async () => {

@@ -2,6 +2,7 @@ import { getTimeAfter } from '../../fixtures/time.js';
 import { waitForText } from '../support/waitForText.js';
 
 const path = 'route/11';
+const NIGHT_MS = Date.parse('2027-01-12T02:00:00+08:00');
 const AFTER_CALENDAR_END_MS = Date.parse('2028-01-10T10:00:00+08:00');
 const waitForEstimates = waitForText('arrivals.estimated');
 const waitForTimetable = waitForText('timetable.timesAtStop');
@@ -76,6 +77,11 @@ export const scenes = [
     open: waitForText('arrivals.noService'),
   },
   {
+    name: 'route-before-service',
+    options: { path: 'route/11M', nowMs: NIGHT_MS, failure: 'offline' },
+    open: waitForText('routeMap.fullTimetable'),
+  },
+  {
     name: 'route-timetable-expired',
     options: { path, nowMs: AFTER_CALENDAR_END_MS, failure: 'offline' },
     open: waitForText('timetable.expiredDescription'),
@@ -86,6 +92,14 @@ export const scenes = [
     open: waitForText('routeMap.unknownRoute'),
   },
   { name: 'timetable-headways', options: { path: 'route/11M/timetable' }, open: waitForTimetable },
+  {
+    name: 'timetable-evening',
+    options: { path: 'route/11/timetable', nowMs: Date.parse('2027-01-11T20:10:00+08:00') },
+    async open({ page, t }) {
+      const heading = page.getByRole('heading', { name: t('timetable.departures'), exact: true });
+      await heading.evaluate((element) => element.scrollIntoView());
+    },
+  },
   { name: 'timetable-night', options: { path: 'route/11S/timetable' }, open: waitForTimetable },
   {
     name: 'timetable-stop-picker',
