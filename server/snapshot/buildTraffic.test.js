@@ -132,3 +132,15 @@ test('two red signals 100 m apart are no queue', () => {
 
   expect(getLevel('10:07:30', reports)).toBe('slow');
 });
+
+test('a queue past stops that are 130 m apart is congestion', () => {
+  // 792M_1 has stops at 5,087, 5,219 and 5,343 m.
+  const reports = driveVehicle('A', '792M_1', {
+    '10:00': 4000,
+    '10:03': 5050,
+    '10:07': 5400,
+    '10:09': 6200,
+  });
+
+  expect(listLevels('10:09', reports)).toContain('congested');
+});

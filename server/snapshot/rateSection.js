@@ -3,7 +3,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { measurePass } from './sectionPass.js';
 
 const LEVELS_WORST_FIRST = ['congested', 'slow', 'smooth'];
-const QUEUE_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minMeters: 125 };
+const MIN_QUEUE_METERS = 125;
 // The delay rules out a red signal, and the ratio rules out a slow driver on a long section.
 const CONGESTED_THRESHOLD = { minDelayMs: 150 * SECOND_MS, minRatio: 1.4 };
 const SLOW_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minRatio: 1.25 };
@@ -11,8 +11,7 @@ const SLOW_THRESHOLD = { minDelayMs: 60 * SECOND_MS, minRatio: 1.25 };
 function ratePass(pass, getUsualTravelTimeMs) {
   const { delayMs, ratio, queueMeters } = measurePass(pass, getUsualTravelTimeMs);
   const meetsThreshold = ({ minDelayMs, minRatio }) => delayMs >= minDelayMs && ratio >= minRatio;
-  const isQueue = queueMeters >= QUEUE_THRESHOLD.minMeters && delayMs >= QUEUE_THRESHOLD.minDelayMs;
-  if (isQueue || meetsThreshold(CONGESTED_THRESHOLD)) return 'congested';
+  if (queueMeters >= MIN_QUEUE_METERS || meetsThreshold(CONGESTED_THRESHOLD)) return 'congested';
   if (meetsThreshold(SLOW_THRESHOLD)) return 'slow';
   return pass.isComplete ? 'smooth' : 'unknown';
 }

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { getCrossingTimeMs } from '../tracking/trajectory.js';
 import { STEP_METERS } from '../tracking/trip.js';
 
-// A queue moves below this speed, and also at under half of the section's usual speed.
+// A queue moves below this speed, and also at under half of the usual speed on the same step.
 const QUEUE_SPEED_METERS_PER_SECOND = 2.5;
 const MIN_QUEUE_RATIO = 2;
 const MIN_QUEUE_STEP_MS = (STEP_METERS / QUEUE_SPEED_METERS_PER_SECOND) * SECOND_MS;
@@ -19,14 +19,21 @@ function getTravelTimeMs(trajectory, fromMeters, toMeters) {
   return getExitTimeMs(trajectory, toMeters) - getCrossingTimeMs(trajectory, fromMeters);
 }
 
+function isQueueStep(trajectory, meters, getUsualTravelTimeMs) {
+  const stepMs = getTravelTimeMs(trajectory, meters, meters + STEP_METERS);
+  return (
+    stepMs >= MIN_QUEUE_STEP_MS &&
+    stepMs >= MIN_QUEUE_RATIO * getUsualTravelTimeMs(meters, meters + STEP_METERS)
+  );
+}
+
 // Only consecutive slow steps count, so a halt at a signal or a stop adds little, however long.
-function getQueueMeters(trajectory, { fromMeters, toMeters, usualStepMs }) {
-  const minStepMs = Math.max(MIN_QUEUE_STEP_MS, MIN_QUEUE_RATIO * usualStepMs);
+function getQueueMeters({ trajectory, links }, getUsualTravelTimeMs) {
+  const lastStepMeters = links.at(-1).toMeters - STEP_METERS;
   let runMeters = 0;
   let longestRunMeters = 0;
-  for (let meters = fromMeters; meters + STEP_METERS <= toMeters; meters += STEP_METERS) {
-    const stepMs = getTravelTimeMs(trajectory, meters, meters + STEP_METERS);
-    runMeters = stepMs >= minStepMs ? runMeters + STEP_METERS : 0;
+  for (let meters = links[0].fromMeters; meters <= lastStepMeters; meters += STEP_METERS) {
+    runMeters = isQueueStep(trajectory, meters, getUsualTravelTimeMs) ? runMeters + STEP_METERS : 0;
     longestRunMeters = Math.max(longestRunMeters, runMeters);
   }
   return longestRunMeters;
@@ -52,19 +59,13 @@ export function findPass(trajectory, section) {
 }
 
 /** Returns a pass's `delayMs` and `ratio` against the usual time, and its distance at queue speed. */
-export function measurePass({ trajectory, links }, getUsualTravelTimeMs) {
+export function measurePass(pass, getUsualTravelTimeMs) {
   let observedMs = 0;
   let usualMs = 0;
-  let lengthMeters = 0;
-  for (const { fromMeters, toMeters } of links) {
-    observedMs += getTravelTimeMs(trajectory, fromMeters, toMeters);
+  for (const { fromMeters, toMeters } of pass.links) {
+    observedMs += getTravelTimeMs(pass.trajectory, fromMeters, toMeters);
     usualMs += getUsualTravelTimeMs(fromMeters, toMeters);
-    lengthMeters += toMeters - fromMeters;
   }
-  const queueMeters = getQueueMeters(trajectory, {
-    fromMeters: links[0].fromMeters,
-    toMeters: links.at(-1).toMeters,
-    usualStepMs: (usualMs * STEP_METERS) / lengthMeters,
-  });
+  const queueMeters = getQueueMeters(pass, getUsualTravelTimeMs);
   return { delayMs: observedMs - usualMs, ratio: observedMs / usualMs, queueMeters };
 }
