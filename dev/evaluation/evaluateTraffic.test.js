@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@yau-lok/domain';
 
 import { evaluateTraffic } from './evaluateTraffic.js';
-import { generateJams } from './generateJams.js';
 import { campusNetwork } from '../../test/server/campus.js';
 import { parseTime } from '../../test/server/liveScenario.js';
+import { generateJams } from '../simulator/generateJams.js';
 
 const options = {
   network: { ...campusNetwork, routes: campusNetwork.routes.filter(({ id }) => id === '11M') },

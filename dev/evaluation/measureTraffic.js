@@ -2,8 +2,8 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from '@yau-lok/domain';
 import { fileURLToPath } from 'node:url';
 
 import { evaluateTraffic } from './evaluateTraffic.js';
-import { generateJams } from './generateJams.js';
 import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
+import { generateJams } from '../simulator/generateJams.js';
 
 const GTFS_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
 const FROM_MS = Date.parse('2027-01-12T06:00:00+08:00');

@@ -1,10 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
 
-import { createMemoryStore } from './createMemoryStore.js';
-import { sampleReports } from './sampleReports.js';
-import { simulateFleet } from './simulateFleet.js';
 import { buildTraffic } from '../../server/snapshot/buildTraffic.js';
 import { listTrafficSections } from '../../server/snapshot/trafficSections.js';
+import { createMemoryStore } from '../simulator/createMemoryStore.js';
+import { sampleReports } from '../simulator/sampleReports.js';
+import { simulateFleet } from '../simulator/simulateFleet.js';
 
 const SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
 const DETECTION_TARGET = { durationMs: 3 * MINUTE_MS, vehicleCount: 2 };
