@@ -1,19 +1,19 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { Prompt } from './Prompt';
 import { useAdapters } from '../hooks/useRuntime';
 
-const PERMISSIONS_BY_REFUSAL = {
-  notificationsDenied: 'denied',
-  locationDenied: 'denied',
-  locationApproximate: 'approximate',
-  locationDisabled: 'disabled',
-};
+const PERMISSION_REFUSALS = [
+  'notificationsDenied',
+  'locationDenied',
+  'locationApproximate',
+  'locationDisabled',
+];
 
 export function isPermissionRefusal(status) {
-  return status in PERMISSIONS_BY_REFUSAL;
+  return PERMISSION_REFUSALS.includes(status);
 }
 
 function readPermission({ notifications, location }, refusal) {
@@ -27,9 +27,10 @@ function readPermission({ notifications, location }, refusal) {
 export function PermissionPrompt({ refusal, onRetry, onCancel }) {
   const { t } = useTranslation();
   const adapters = useAdapters();
+  const [initialPermission] = useState(() => readPermission(adapters, refusal));
 
   const retryIfChanged = useEffectEvent(async () => {
-    if ((await readPermission(adapters, refusal)) !== PERMISSIONS_BY_REFUSAL[refusal]) onRetry();
+    if ((await readPermission(adapters, refusal)) !== (await initialPermission)) onRetry();
   });
 
   useEffect(() => {

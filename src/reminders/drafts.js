@@ -64,17 +64,18 @@ function validateFields(draft, network, nowMs) {
   return validateGetOffFields(draft, network);
 }
 
-function validateLimit(draft, activeReminders) {
+export function isLimitReached(activeReminders, draft) {
   const replacedIds = [draft.id, findDuplicate(activeReminders, draft)?.id];
   const otherReminders = activeReminders.filter(
     (reminder) => isReminderActive(reminder) && !replacedIds.includes(reminder.id)
   );
-  return otherReminders.length < MAX_ACTIVE_REMINDERS ? null : 'limitReached';
+  return otherReminders.length >= MAX_ACTIVE_REMINDERS;
 }
 
 /** Returns the reason for which `draft` cannot be saved, or null. */
 export function validateDraft({ draft, network, activeReminders, nowMs }) {
-  return validateFields(draft, network, nowMs) ?? validateLimit(draft, activeReminders);
+  const limitRefusal = isLimitReached(activeReminders, draft) ? 'limitReached' : null;
+  return validateFields(draft, network, nowMs) ?? limitRefusal;
 }
 
 function toTargetArrival(reminder) {

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@yau-lok/domain';
 import {
   advanceSeconds,
   applyChange,
+  pressControl,
   readStoredValue,
   renderApp,
   setAppState,
@@ -11,6 +12,7 @@ import {
 import { createFakeAdapters } from '../../test/fakes/adapters';
 import { buildArrival } from '../../test/fixtures/records';
 import {
+  buildArrivalDraft,
   buildArrivalReminder,
   buildGetOffReminder,
   buildTrip,
@@ -53,6 +55,18 @@ describe('while the app is open', () => {
     await advanceSeconds(16);
 
     expect(server.countRequests(ARRIVALS_PATH)).toBe(initialCount + 1);
+  });
+
+  test('a new reminder ignores the cached arrivals of a screen that has closed', async () => {
+    const responses = { [ARRIVALS_PATH]: [buildArrival({ estimatedAt: getTimeAfter(4) })] };
+    const { adapters, server } = await renderApp({ path: 'stop/hkust-north', responses });
+    const { reminders } = await loadRuntime(adapters);
+    server.failure = 'timeout';
+    await pressControl('Back');
+
+    await applyChange(() => reminders.saveReminder(buildArrivalDraft({ id: 'arrival-1' })));
+
+    expect(adapters.notifications.delivered).toEqual([]);
   });
 
   test('a past reminder requests no arrivals', async () => {

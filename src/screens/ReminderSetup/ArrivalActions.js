@@ -9,18 +9,19 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { joinPhrases } from '../../locales/languages';
 import { SPACING } from '../../styles/tokens';
 
+const UNKNOWN_TIME = '––:––';
+
 function NotifyTime({ draft }) {
   const { t, i18n } = useTranslation();
   const { timetables } = useNetwork();
   const notifyTime = useClockValue((nowMs) =>
     describeNotifyTime({ i18n, timetables, draft, nowMs })
   );
-  if (!notifyTime) return null;
-
-  const { clockTime, wait, isPast } = notifyTime;
+  const { clockTime = UNKNOWN_TIME, wait, isPast } = notifyTime ?? {};
   return (
     <View
       accessible
+      aria-hidden={!notifyTime}
       aria-label={joinPhrases(i18n, [t('reminders.leaveAt', { time: clockTime }), wait])}
       style={styles.notifyTime}>
       <AppText variant="footnote" color="onSurfaceVariant">

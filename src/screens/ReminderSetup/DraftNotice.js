@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormMessage } from './FormMessage';
-import { findDuplicate, MAX_ACTIVE_REMINDERS } from '../../reminders/drafts';
+import { findDuplicate, isLimitReached, MAX_ACTIVE_REMINDERS } from '../../reminders/drafts';
 import { activeRemindersAtom, tripAtom } from '../../state/trip';
 
 /** Ignores the reminder and the trip that the form creates, which exist before it has closed. */
@@ -12,16 +12,14 @@ function useWarningKey(draft) {
   const activeReminders = useAtomValue(activeRemindersAtom);
   const [initialIds] = useState(() => activeReminders.map(({ id }) => id));
   const [initialTrip] = useState(() => store.get(tripAtom));
-  const otherReminders = activeReminders.filter(
-    ({ id }) => id !== draft.id && initialIds.includes(id)
-  );
-  const duplicate = findDuplicate(otherReminders, draft);
+  const earlierReminders = activeReminders.filter(({ id }) => initialIds.includes(id));
+  const duplicate = findDuplicate(earlierReminders, draft);
 
   if (initialTrip && [draft.id, duplicate?.id].includes(initialTrip.reminderId)) {
     return 'reminderSetup.endsTrip';
   }
   if (duplicate) return 'reminderSetup.duplicate';
-  return otherReminders.length < MAX_ACTIVE_REMINDERS ? null : 'reminderSetup.limit';
+  return isLimitReached(earlierReminders, draft) ? 'reminderSetup.limit' : null;
 }
 
 /** Shows why Save was refused. Before that, warns of a replacement or of the limit. */

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
@@ -20,6 +21,7 @@ const TYPES = ['arrival', 'getoff'];
 
 export function ReminderSetup({ header, form, boardVisit, onChange }) {
   const { t } = useTranslation();
+  const scrollViewRef = useRef(null);
   const formDraft = toDraft(form, boardVisit.route);
   const arrivalOptions = useArrivalOptions(boardVisit, formDraft);
   const { isLoading, selectedArrival } = arrivalOptions;
@@ -46,7 +48,7 @@ export function ReminderSetup({ header, form, boardVisit, onChange }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Screen header={header} footer={footer} keyboardDismissMode="on-drag">
+      <Screen ref={scrollViewRef} header={header} footer={footer} keyboardDismissMode="on-drag">
         <SegmentedControl
           label={t('reminderSetup.type')}
           options={TYPES.map((type) => ({ value: type, label: t(`reminderSetup.types.${type}`) }))}
@@ -62,6 +64,7 @@ export function ReminderSetup({ header, form, boardVisit, onChange }) {
             <WalkingTimeField
               text={form.walkMinutesText}
               isRefused={save.refusal === 'invalidWalkMinutes'}
+              scrollViewRef={scrollViewRef}
               onChangeText={(walkMinutesText) => updateForm({ walkMinutesText })}
             />
             <ArrivalField

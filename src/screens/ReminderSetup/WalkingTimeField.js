@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { FormMessage } from './FormMessage';
@@ -34,23 +35,38 @@ function StepButton(buttonProps) {
   );
 }
 
-export function WalkingTimeField({ text, isRefused, onChangeText }) {
+/** Returns the `onLayout` of a field that the keyboard and the footer would otherwise cover. */
+function useScrollAboveKeyboard(scrollViewRef) {
+  const offsetRef = useRef(0);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current.scrollTo({ y: offsetRef.current, animated: true })
+    );
+    return () => subscription.remove();
+  }, [scrollViewRef]);
+  return ({ nativeEvent }) => {
+    offsetRef.current = nativeEvent.layout.y;
+  };
+}
+
+export function WalkingTimeField({ text, isRefused, scrollViewRef, onChangeText }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { screenReader } = useAdapters();
+  const handleLayout = useScrollAboveKeyboard(scrollViewRef);
   const minutes = Number(text);
   // The field is empty on the way to most values, so only Save refuses that.
   const hasError = isRefused || (text !== '' && !isWalkMinutesValid(minutes));
 
   function addMinutes(step) {
     const sum = Math.round(minutes || 0) + step;
-    const nextText = String(Math.min(Math.max(sum, MIN_WALK_MINUTES), MAX_WALK_MINUTES));
-    onChangeText(nextText);
-    screenReader.announce(nextText);
+    const count = Math.min(Math.max(sum, MIN_WALK_MINUTES), MAX_WALK_MINUTES);
+    onChangeText(String(count));
+    screenReader.announce(t('reminderSetup.spokenWalk', { count }));
   }
 
   return (
-    <>
+    <View style={styles.field} onLayout={handleLayout}>
       <SectionHeading>{t('reminderSetup.walkingTime')}</SectionHeading>
       <Card>
         <View style={styles.row}>
@@ -94,11 +110,12 @@ export function WalkingTimeField({ text, isRefused, onChangeText }) {
           text={t('reminderSetup.walkingRange', { min: MIN_WALK_MINUTES, max: MAX_WALK_MINUTES })}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   stepButton: { borderRadius: RADIUS.tile },
   value: {

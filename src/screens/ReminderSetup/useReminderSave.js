@@ -23,9 +23,14 @@ export function useReminderSave(draft) {
   const sendDiagnosticEvent = useSendDiagnosticEvent();
   const [{ step, refusal, shouldStartTrip }, setState] = useState(EDITING);
   const tripStart = useTripStart({
-    onStarted: () => navigation.replace('ActiveTrip'),
-    onAborted: () => navigation.goBack(),
+    onStarted: () => navigation.isFocused() && navigation.replace('ActiveTrip'),
+    onAborted: closeForm,
   });
+
+  // The rider can leave during a save, and goBack would then close another screen.
+  function closeForm() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   function showConfirmation({ type, notifyAt }) {
     const time = notifyAt && formatCampusTime(timetables, Date.parse(notifyAt));
@@ -49,7 +54,7 @@ export function useReminderSave(draft) {
       setState({ step: 'exactAlarms' });
     } else {
       showConfirmation(reminder);
-      navigation.goBack();
+      closeForm();
     }
   }
 
