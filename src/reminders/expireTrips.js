@@ -5,7 +5,7 @@ import { getRide } from './ride';
 import { markExpired, updateReminder } from './transitions';
 
 const GET_OFF_LIFETIME_MS = 90 * MINUTE_MS;
-const ALERT_LIFETIME_MS = 15 * MINUTE_MS;
+const ALERT_LIFETIME_MS = 5 * MINUTE_MS;
 
 // The reminders, the trip and the alert are stored separately, so any of them can be unreadable.
 function removeOrphans({ reminders, trip, alert }) {

@@ -1,10 +1,9 @@
 import { getDistanceMeters, SECOND_MS } from '@yau-lok/domain';
 
-import { getRideStop } from './ride';
+import { AT_STOP_RADIUS_METERS, getRideStop } from './ride';
 import { getEarliestProgressMeters, linkCandidates, listCandidates } from './routeCandidates';
 
 const MIN_VEHICLE_SPEED_METERS_PER_SECOND = 4;
-const AT_STOP_RADIUS_METERS = 75;
 const WALKING_RADIUS_METERS = 600;
 const MIN_DEPARTURE_METERS = 75;
 const MAX_BACKTRACK_METERS = 150;

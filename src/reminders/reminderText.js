@@ -50,10 +50,15 @@ export function describeTripAlert({ i18n, network, reminder, alert }) {
   };
 }
 
+/** Until then, a request to stop would stop the vehicle at an earlier stop. */
+export function isAlightStopNext({ kind, remainingStopCount }) {
+  return kind !== 'getReady' || remainingStopCount === 1;
+}
+
 /** Returns how and when to stop the vehicle: the phrase to call out on a minibus, else the bell. */
 export function describeStopRequest({ i18n, network, reminder, alert }) {
   const { mode } = network.routesById.get(reminder.routeId);
-  const context = alert.remainingStopCount > 1 ? 'later' : undefined;
+  const context = isAlightStopNext(alert) ? undefined : 'later';
   return i18n.t(`notifications.stopRequest.${mode}`, { context });
 }
 

@@ -50,7 +50,7 @@ test.each([
   ['792M', 'press the bell'],
 ])('the way to stop route %s includes "%s"', async (routeId, expectedText) => {
   const i18n = await createI18n('en');
-  const subject = { i18n, network, reminder: { routeId }, alert: { remainingStopCount: 1 } };
+  const subject = { i18n, network, reminder: { routeId }, alert: { kind: 'arriving' } };
 
   expect(describeStopRequest(subject)).toContain(expectedText);
 });

@@ -1,6 +1,7 @@
 import { getDistanceMeters } from '@yau-lok/domain';
 
 export const ALERT_DISTANCE_METERS = 150;
+export const AT_STOP_RADIUS_METERS = 75;
 const STOP_REACHED_METERS = 30;
 
 /**
@@ -48,6 +49,7 @@ export function getRideProgress({ direction, boardIndex, alightIndex }, match) {
       (stopIndex > boardIndex && stopMeters - progressMeters > STOP_REACHED_METERS)
   );
   return {
+    hasDeparted: progressMeters - boardMeters > AT_STOP_RADIUS_METERS,
     nextStopIndex,
     remainingStopCount: alightIndex - nextStopIndex + 1,
     remainingMeters: alightMeters - progressMeters,

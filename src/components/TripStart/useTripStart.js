@@ -9,7 +9,7 @@ import { isPermissionRefusal } from '../PermissionPrompt';
  * Starts the trip of a saved get-off reminder. Render TripStartPrompt with the result, for the
  * refusals that the rider can resolve. An attempt ends in `onStarted` or `onAborted`.
  */
-export function useTripStart({ onStarted, onAborted }) {
+export function useTripStart({ onStarted, onAborted } = {}) {
   const { reminders, store } = useRuntime();
   const [attempt, setAttempt] = useState(null);
 
@@ -23,7 +23,7 @@ export function useTripStart({ onStarted, onAborted }) {
     const { status } = await reminders.startTrip(reminderId);
     if (status === 'started') {
       setAttempt(null);
-      onStarted();
+      onStarted?.();
     } else if (status === 'tripInProgress' || isPermissionRefusal(status)) {
       setAttempt({ reminderId, status });
     } else {

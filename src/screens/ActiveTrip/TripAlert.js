@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertTitle } from './AlertTitle';
 import { StopRequestCard } from './StopRequestCard';
 import { TripHeader } from './TripHeader';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRuntime } from '../../hooks/useRuntime';
-import { settingsAtom } from '../../state/settings';
 import { COMPACT_WINDOW_WIDTH, SPACING } from '../../styles/tokens';
 
 const ICONS_BY_KIND = {
@@ -23,15 +21,13 @@ const ICONS_BY_KIND = {
 
 /** `alert` is the result of useTripAlert. */
 export function TripAlert({ alert }) {
-  const { kind, title, body, announcement, isStopNext, route, direction } = alert;
+  const { kind, title, body, isStopNext, route, direction } = alert;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { reminders } = useRuntime();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
-  // With voice on, the alert was already spoken when it was given.
-  useAnnouncement(useAtomValue(settingsAtom).voiceOn ? null : announcement);
 
   function dismissAlert() {
     const hasTripEnded = kind !== 'getReady';
@@ -43,11 +39,9 @@ export function TripAlert({ alert }) {
     <View style={[styles.screen, { backgroundColor: colors.alert }]}>
       <TripHeader route={route} direction={direction} color={colors.onAlert} />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <View role="alert" style={styles.message}>
+        <View style={styles.message}>
           {!isCompact && <Icon name={ICONS_BY_KIND[kind]} size={80} color="onAlert" />}
-          <AppText role="heading" variant="largeTitle" color="onAlert" isCentered>
-            {title}
-          </AppText>
+          <AlertTitle title={title} />
           <AppText variant="headline" weight="regular" color="onAlert" isCentered>
             {body}
           </AppText>

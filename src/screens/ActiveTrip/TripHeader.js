@@ -11,6 +11,9 @@ import { IconButton } from '../../components/IconButton';
 import { useLocalize } from '../../hooks/useLocalize';
 import { SPACING } from '../../styles/tokens';
 
+// The header does not scroll, and at full scale it would push the call-out phrase off the screen.
+const MAX_FONT_SCALE = 1.3;
+
 /** Extends under the status bar, whose icons it matches to the text's `color`. */
 export function TripHeader({ route, direction, color, backgroundColor, action }) {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function TripHeader({ route, direction, color, backgroundColor, action })
         aria-label={t('trip.routeTitle', { route: getSpokenRouteName(route), headsign })}
         variant="headline"
         color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.title}>
         {t('trip.routeTitle', { route: route.shortName, headsign })}
       </AppText>

@@ -1,14 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { CancelTripButton } from './CancelTripButton';
+import { TripFooter } from './TripFooter';
 import { TripHeader } from './TripHeader';
-import { TripSignalBanner } from './TripSignalBanner';
 import { TripSummary } from './TripSummary';
 import { TripTimeline } from './TripTimeline';
 import { VoiceToggle } from './VoiceToggle';
 import { getStopVisit } from '../../arrivals/stopVisits';
-import { ScreenFooter } from '../../components/ScreenFooter';
 import { useLocalize } from '../../hooks/useLocalize';
 import { useNetwork } from '../../hooks/useNetwork';
 
@@ -30,12 +28,9 @@ export function TripProgress({ progress }) {
       {/* A bounce would open a gap between the header and the summary. */}
       <ScrollView bounces={false} tabIndex={0}>
         <TripSummary route={route} alightStopName={alightStopName} progress={progress} />
-        <TripSignalBanner />
         <TripTimeline progress={progress} />
       </ScrollView>
-      <ScreenFooter>
-        <CancelTripButton reminderId={progress.reminder.id} alightStopName={alightStopName} />
-      </ScreenFooter>
+      <TripFooter reminderId={progress.reminder.id} alightStopName={alightStopName} />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +17,8 @@ const MAX_PASSED_STOP_COUNT = 2;
 function TripStop({ visit: { route, stop, stopIndex }, progress }) {
   const { t, i18n } = useTranslation();
   const localize = useLocalize();
-  const { boardIndex, alertIndex, alightIndex, nextStopIndex, hasPosition } = progress;
-  const isPassed = hasPosition && stopIndex < nextStopIndex;
+  const { boardIndex, alertIndex, alightIndex, nextStopIndex, hasDeparted } = progress;
+  const isPassed = hasDeparted && stopIndex < nextStopIndex;
   const tagKind = !isPassed && { [alertIndex]: 'alert', [alightIndex]: 'alight' }[stopIndex];
   return (
     <TimelineStop
@@ -43,21 +42,22 @@ function TripStop({ visit: { route, stop, stopIndex }, progress }) {
 
 export function TripTimeline({ progress }) {
   const { t } = useTranslation();
-  const { direction, boardIndex, alightIndex, nextStopIndex, hasPosition } = progress;
+  const { direction, boardIndex, alightIndex, nextStopIndex, hasPosition, hasDeparted } = progress;
   const firstIndex = Math.max(boardIndex, nextStopIndex - MAX_PASSED_STOP_COUNT);
   const visits = listDirectionVisits(useNetwork(), direction).slice(firstIndex, alightIndex + 1);
-  return (
-    <View style={styles.timeline}>
-      {visits.map((visit) => (
-        <Fragment key={visit.key}>
-          {hasPosition && visit.stopIndex === nextStopIndex && (
-            <TimelineVehicle route={visit.route} label={t('trip.youAreHere')} railAbove="passed" />
-          )}
-          <TripStop visit={visit} progress={progress} />
-        </Fragment>
-      ))}
-    </View>
-  );
+  // One keyed list, so that passing a stop remounts no row under the screen reader's focus.
+  const rows = visits.flatMap((visit) => [
+    hasPosition && visit.stopIndex === nextStopIndex && (
+      <TimelineVehicle
+        key="position"
+        route={visit.route}
+        label={t('trip.youAreHere')}
+        railAbove={hasDeparted ? 'passed' : 'upcoming'}
+      />
+    ),
+    <TripStop key={visit.key} visit={visit} progress={progress} />,
+  ]);
+  return <View style={styles.timeline}>{rows}</View>;
 }
 
 const styles = StyleSheet.create({

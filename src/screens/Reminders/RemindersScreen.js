@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { ActiveReminderCard } from './ActiveReminderCard';
+import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { PastReminderRow } from './PastReminderRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -45,7 +46,12 @@ export function RemindersScreen({ navigation }) {
           <Button {...addButtonProps} />
         </EmptyState>
       )}
-      {activeReminders.length > 0 && <SectionHeading>{t('reminders.active')}</SectionHeading>}
+      {activeReminders.length > 0 && (
+        <>
+          <NotificationsOffNotice />
+          <SectionHeading>{t('reminders.active')}</SectionHeading>
+        </>
+      )}
       {activeReminders.map((reminder) => (
         <ActiveReminderCard key={reminder.id} reminder={reminder} />
       ))}

@@ -4,6 +4,7 @@ import {
   buildArrivalResponses,
   launchReminderList,
   launchTrip,
+  visitSystemSettings,
 } from '../../../test/app/reminderSteps';
 import { pressControl, readStoredValue, renderApp } from '../../../test/app/renderApp';
 import { buildFavourite } from '../../../test/fixtures/records';
@@ -17,6 +18,15 @@ test('the empty list starts a reminder at the first favourite stop', async () =>
   await pressControl('New reminder');
 
   expect(screen.getByRole('button', { name: 'Route 11-M, To Hang Hau Station' })).toBeOnTheScreen();
+});
+
+test('warns when notifications are turned off after a reminder was saved', async () => {
+  const { adapters } = await launchReminderList([buildArrivalReminder()]);
+  expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
+
+  await visitSystemSettings(() => adapters.notifications.setPermission('denied'));
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
 });
 
 test('editing changes the reminder and its notification', async () => {

@@ -39,8 +39,16 @@ function rideTo(routePoint) {
   return ({ page }) => page.evaluate((point) => window.previewRide.moveTo(point), routePoint);
 }
 
-function createListScene(name, reminders, steps) {
-  const options = { path: 'reminders', storedValues: { reminders } };
+function createListScene(
+  name,
+  { reminders = LISTED_REMINDERS, notificationPermission = 'granted' },
+  steps
+) {
+  const options = {
+    path: 'reminders',
+    storedValues: { reminders },
+    sessionValues: { notificationPermission },
+  };
   return createScene(`reminders-${name}`, options, steps);
 }
 
@@ -53,6 +61,7 @@ function createTripScene(name, { path = 'trip', ride, sessionValues, storedValue
       ride: 'manual',
       notificationBanner: 'off',
       locationPermission: 'granted',
+      notificationPermission: 'granted',
       ...sessionValues,
     },
   };
@@ -60,21 +69,28 @@ function createTripScene(name, { path = 'trip', ride, sessionValues, storedValue
 }
 
 export const scenes = [
-  createListScene('empty', [], [waitForText('reminders.empty')]),
-  createListScene('list', LISTED_REMINDERS, [waitForText('reminders.past')]),
-  createListScene('actions', LISTED_REMINDERS, [
+  createListScene('empty', { reminders: [] }, [waitForText('reminders.empty')]),
+  createListScene('list', {}, [waitForText('reminders.past')]),
+  createListScene('notifications-off', { notificationPermission: 'denied' }, [
+    waitForText('trip.signals.notificationsOff.title'),
+  ]),
+  createListScene('actions', {}, [
     pressButton('common.routeName', { route: '11-M' }),
     waitForDialog,
   ]),
 
   createScene('trip-none', { path: 'trip' }, [waitForText('trip.none')]),
   createTripScene('locating', {}, [waitForText('trip.signals.locating.title')]),
+  createTripScene('boarding', {}, [rideTo({ stopIndex: 0 }), waitForText('trip.youAreHere')]),
   createTripScene('progress', {}, [rideTo(MID_RIDE), waitForText('trip.youAreHere')]),
   createTripScene('weak-signal', { storedValues: { trip: SILENT_TRIP } }, [
     waitForText('trip.signals.weak.title'),
   ]),
   createTripScene('location-off', { sessionValues: { locationPermission: 'denied' } }, [
     waitForText('trip.signals.unavailable.title'),
+  ]),
+  createTripScene('notifications-off', { sessionValues: { notificationPermission: 'denied' } }, [
+    waitForText('trip.signals.notificationsOff.title'),
   ]),
   createTripScene('cancel', {}, [pressButton('common.cancel'), waitForDialog]),
   createTripScene('get-ready', {}, [rideTo(ALERT_STOP), waitForText('trip.sayIt')]),
