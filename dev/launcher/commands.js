@@ -14,7 +14,8 @@ export function listCommands(config) {
       name: 'api',
       command: 'node server/index.js',
       cwd: ROOT_DIRECTORY,
-      env: { DATABASE_URL: databaseUrl },
+      // While Metro is bundling, a healthy database can exceed the default timeout.
+      env: { DATABASE_URL: databaseUrl, DATABASE_TIMEOUT_MS: '30000' },
     },
     { name: 'simulator', command: 'node dev/simulator/index.js', cwd: ROOT_DIRECTORY },
     {
