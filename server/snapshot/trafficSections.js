@@ -4,21 +4,23 @@ const STOP_ZONE = { beforeMeters: 50, afterMeters: 90 };
 const TERMINUS_ZONE = { beforeMeters: 150, afterMeters: 150 };
 const MIN_SECTION_METERS = 400;
 
-// Element i is the road between stop i and stop i + 1, outside both stops' zones.
+// Element i is the road between stop i and stop i + 1, outside both stops' zones. Where the zones
+// overlap it has no length, and still extends its section so that a queue there is seen.
 function listLinks({ stopProgressMeters }) {
   const lastIndex = stopProgressMeters.length - 1;
   const getZone = (stopIndex) =>
     stopIndex === 0 || stopIndex === lastIndex ? TERMINUS_ZONE : STOP_ZONE;
-  return stopProgressMeters.slice(1).map((stopMeters, index) => ({
-    fromMeters: stopProgressMeters[index] + getZone(index).afterMeters,
-    toMeters: stopMeters - getZone(index + 1).beforeMeters,
-  }));
+  return stopProgressMeters.slice(1).map((stopMeters, index) => {
+    const toMeters = stopMeters - getZone(index + 1).beforeMeters;
+    const fromMeters = Math.min(stopProgressMeters[index] + getZone(index).afterMeters, toMeters);
+    return { fromMeters, toMeters };
+  });
 }
 
 function takeSection(links) {
   const section = [];
   let lengthMeters = 0;
-  for (const link of links.filter(({ fromMeters, toMeters }) => fromMeters < toMeters)) {
+  for (const link of links) {
     if (lengthMeters >= MIN_SECTION_METERS) break;
     section.push(link);
     lengthMeters += link.toMeters - link.fromMeters;
@@ -34,6 +36,8 @@ export function listTrafficSections(direction) {
   const links = listLinks(direction);
   return direction.stopIds.map((_, stopIndex) => {
     const approach = takeSection(links.slice(0, stopIndex).reverse()).reverse();
-    return approach.length > 0 ? approach : takeSection(links);
+    return approach.some(({ fromMeters, toMeters }) => fromMeters < toMeters)
+      ? approach
+      : takeSection(links);
   });
 }
