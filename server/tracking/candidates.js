@@ -1,10 +1,14 @@
-import { getDistanceMeters, getPositionAlongLine, SECOND_MS } from '@yau-lok/domain';
+import { SECOND_MS } from '@yau-lok/domain';
 
-import { getRouteDistanceMeters, isPlausibleMove } from './routeDistance.js';
+import {
+  getRouteDistanceMeters,
+  getStraightDistanceMeters,
+  isPlausibleMove,
+} from './routeDistance.js';
 
 // An online Viterbi search. A candidate is an observation whose cost is the negative
 // log-likelihood of the best path to it, relative to the best candidate.
-const MAX_CANDIDATES = 6;
+const MAX_CANDIDATES = 12;
 const OUTLIER_COST = 5;
 const RESTART_COST = 12;
 const DECISIVE_COST = 2;
@@ -15,20 +19,15 @@ const MISMATCH_METERS_PER_COST = 20;
 const BEND_METERS_PER_SECOND = 4;
 const MIN_RIVAL_METERS = 300;
 
-function getLinePosition({ directionsById }, { directionId, progressMeters }) {
-  return getPositionAlongLine(directionsById.get(directionId).line, progressMeters);
-}
-
 /** Returns the cost of the cheapest path from any of `candidates` to `observation`. */
 function getPathCost(networkIndex, candidates, observation) {
-  const position = getLinePosition(networkIndex, observation);
   let pathCost = RESTART_COST;
   for (const candidate of candidates) {
     if (candidate.cost >= pathCost) break;
     const routeMeters = getRouteDistanceMeters(networkIndex, candidate, observation);
     const elapsedMs = observation.matchedAtMs - candidate.matchedAtMs;
     if (!isPlausibleMove(routeMeters, elapsedMs)) continue;
-    const straightMeters = getDistanceMeters(getLinePosition(networkIndex, candidate), position);
+    const straightMeters = getStraightDistanceMeters(networkIndex, candidate, observation);
     const bendMeters = routeMeters > 0 ? (BEND_METERS_PER_SECOND * elapsedMs) / SECOND_MS : 0;
     const mismatchCost =
       Math.abs(routeMeters - straightMeters) / (MISMATCH_METERS_PER_COST + bendMeters);

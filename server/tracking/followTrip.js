@@ -2,7 +2,11 @@ import { MINUTE_MS } from '@yau-lok/domain';
 
 import { advanceTrip, createNextTrip } from './advanceTrip.js';
 import { isAmbiguous, listLikelyCandidates } from './candidates.js';
-import { getRouteDistanceMeters, isPlausibleMove } from './routeDistance.js';
+import {
+  getRouteDistanceMeters,
+  getStraightDistanceMeters,
+  isPlausibleMove,
+} from './routeDistance.js';
 import { createTrip, getCurrentStepMs } from './trip.js';
 
 // A record is interpolated across a shorter gap or detour, and across a silent dwell.
@@ -34,6 +38,9 @@ function isContinuation({ networkIndex, state, match, isDecided }) {
   const distanceMeters = getRouteDistanceMeters(networkIndex, trip, match);
   const elapsedMs = match.matchedAtMs - trip.endedAtMs;
   if (elapsedMs > MAX_UNOBSERVED_MS && distanceMeters > MAX_METERS_AFTER_DWELL) return false;
+  // A detour or a lasting GPS error can touch the line where it passes again much later.
+  const bendMeters = distanceMeters - getStraightDistanceMeters(networkIndex, trip, match);
+  if (bendMeters > MAX_SHORTCUT_METERS) return false;
   return (
     isPlausibleMove(distanceMeters, elapsedMs) || (isDecided && isShortcut(trip, distanceMeters))
   );
@@ -74,7 +81,8 @@ export function followTrip({ networkIndex, state, candidates, fix }) {
     matches.length === likelyCandidates.length && !isAmbiguous(networkIndex, matches);
   if (trip === null) {
     // Most vehicles sign on at a first stop, even if the other direction passes it too.
-    const start = matches.find((match) => isDecided || isAtFirstStop(networkIndex, match));
+    const firstStopMatch = matches.find((match) => isAtFirstStop(networkIndex, match));
+    const start = firstStopMatch ?? (isDecided ? matches[0] : null);
     return { trip: start ? restartTrip(networkIndex, state, start) : null, completedTrips: [] };
   }
 

@@ -4,6 +4,7 @@ import { updateCandidates } from './candidates.js';
 import { followTrip, interruptTrip } from './followTrip.js';
 import { updateMotion } from './motion.js';
 import { listObservations } from './observations.js';
+import { assignPattern } from './patterns.js';
 import { createVehicleState, isStateCurrent, markOffDuty } from './vehicleState.js';
 
 const MAX_ACCURACY_METERS = 100;
@@ -46,9 +47,10 @@ function matchFix({ networkIndex, route, state, fix }) {
   if (observations.length === 0) return matchOffRouteFix(route, state, fix);
   const candidates = updateCandidates(networkIndex, state.candidates, observations);
   const { trip, completedTrips } = followTrip({ networkIndex, state, candidates, fix });
+  const match = assignPattern(networkIndex, { trip, candidates });
   const position = { lat, lon };
   return {
-    state: { ...state, reportedAtMs, offRouteSinceMs: null, position, motion, candidates, trip },
+    state: { ...state, reportedAtMs, offRouteSinceMs: null, position, motion, ...match },
     completedTrips,
   };
 }

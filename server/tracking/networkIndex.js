@@ -37,6 +37,13 @@ function findContinuation(direction, routeDirections) {
   return nearest ?? { nextDirectionId: null, transferMeters: 0 };
 }
 
+/** Returns the other directions of the route that have the same first stop. */
+function listSiblingIds({ id, stopIds }, routeDirections) {
+  return routeDirections
+    .filter((other) => other.id !== id && other.stopIds[0] === stopIds[0])
+    .map((other) => other.id);
+}
+
 function indexRoute(route) {
   const directions = route.directions.map(measureDirection);
   return {
@@ -48,6 +55,7 @@ function indexRoute(route) {
     directions: directions.map((direction) => ({
       ...direction,
       ...findContinuation(direction, directions),
+      siblingIds: listSiblingIds(direction, directions),
     })),
   };
 }

@@ -1,9 +1,12 @@
 import { listProjections } from '@yau-lok/domain';
 
+import { STOP_RADIUS_METERS } from './networkIndex.js';
+
 const ROAD_WIDTH_METERS = 20;
 const MAX_EXCESS_OFFSET_METERS = 60;
-const OFFSET_METERS_PER_COST = 20;
 const OPPOSITE_HEADING_COST = 3;
+// Vehicles spend more time at a stop than on any other stretch of that length.
+const BETWEEN_STOPS_COST = 1;
 
 // Comparing latitudes rules out most segments, and is much cheaper than measuring to them.
 function listNearbyProjections({ ruler, segments }, fix, maxOffsetMeters) {
@@ -29,6 +32,13 @@ function getHeadingCost(reportedHeading, lineHeading) {
   return (OPPOSITE_HEADING_COST * (1 - Math.cos(angleRadians))) / 2;
 }
 
+function getLocationCost({ stopProgressMeters }, progressMeters) {
+  const isAtStop = stopProgressMeters.some(
+    (stopMeters) => Math.abs(stopMeters - progressMeters) <= STOP_RADIUS_METERS
+  );
+  return isAtStop ? 0 : BETWEEN_STOPS_COST;
+}
+
 /**
  * Returns one { directionId, progressMeters, matchedAtMs, cost } for each pass of the route near
  * `fix`. The cost says how badly that pass explains the fix.
@@ -36,21 +46,24 @@ function getHeadingCost(reportedHeading, lineHeading) {
 export function listObservations(route, fix, { isMoving }) {
   const toleranceMeters = Math.max(ROAD_WIDTH_METERS, fix.accuracyMeters);
 
-  function getCost({ offsetMeters, heading }) {
+  function getCost(direction, { progressMeters, offsetMeters, heading }) {
     // The fixes of a standing vehicle repeat one error, so they add no evidence.
     if (!isMoving) return 0;
-    const offsetCost = Math.max(0, offsetMeters - toleranceMeters) / OFFSET_METERS_PER_COST;
-    return offsetCost + getHeadingCost(fix.heading, heading);
+    return (
+      offsetMeters / toleranceMeters +
+      getHeadingCost(fix.heading, heading) +
+      getLocationCost(direction, progressMeters)
+    );
   }
 
-  return route.directions.flatMap(({ id, line }) =>
-    listNearbyProjections(line, fix, toleranceMeters + MAX_EXCESS_OFFSET_METERS)
+  return route.directions.flatMap((direction) =>
+    listNearbyProjections(direction.line, fix, toleranceMeters + MAX_EXCESS_OFFSET_METERS)
       .filter(isLocalMinimum)
       .map((projection) => ({
-        directionId: id,
+        directionId: direction.id,
         progressMeters: Math.round(projection.progressMeters),
         matchedAtMs: fix.reportedAtMs,
-        cost: getCost(projection),
+        cost: getCost(direction, projection),
       }))
   );
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@yau-lok/domain';
+import { getDistanceMeters, getPositionAlongLine, SECOND_MS } from '@yau-lok/domain';
 
 const MAX_SPEED_METERS_PER_SECOND = 30;
 /** How far GPS error alone can move a match along the line between two reports. */
@@ -29,6 +29,12 @@ export function getRouteDistanceMeters({ directionsById }, from, to) {
   return distancesMeters.reduce((shortest, distance) =>
     Math.abs(distance) < Math.abs(shortest) ? distance : shortest
   );
+}
+
+export function getStraightDistanceMeters({ directionsById }, from, to) {
+  const getPosition = ({ directionId, progressMeters }) =>
+    getPositionAlongLine(directionsById.get(directionId).line, progressMeters);
+  return getDistanceMeters(getPosition(from), getPosition(to));
 }
 
 export function isPlausibleMove(distanceMeters, elapsedMs) {

@@ -21,7 +21,13 @@ export class ScriptedVehicle {
   state = null;
   completedTrips = [];
 
-  constructor({ vehicleId = 'bus-1', startMs = NOW_MS, intervalMs = 10 * SECOND_MS } = {}) {
+  constructor({
+    vehicleId = 'bus-1',
+    startMs = NOW_MS,
+    intervalMs = 10 * SECOND_MS,
+    networkIndex = campusIndex,
+  } = {}) {
+    this.networkIndex = networkIndex;
     this.vehicleId = vehicleId;
     this.intervalMs = intervalMs;
     this.timeMs = startMs - intervalMs;
@@ -38,7 +44,7 @@ export class ScriptedVehicle {
       ...fields,
     };
     const { state, completedTrips } = matchReport({
-      networkIndex: campusIndex,
+      networkIndex: this.networkIndex,
       // The server stores the state as JSON between reports.
       state: JSON.parse(JSON.stringify(this.state)),
       report: this.lastReport,
@@ -69,7 +75,11 @@ export class ScriptedVehicle {
   }
 
   getRecord() {
-    return toVehicleRecord({ networkIndex: campusIndex, state: this.state, nowMs: this.timeMs });
+    return toVehicleRecord({
+      networkIndex: this.networkIndex,
+      state: this.state,
+      nowMs: this.timeMs,
+    });
   }
 }
 
