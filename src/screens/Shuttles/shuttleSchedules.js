@@ -6,9 +6,9 @@ import {
   listAdjacentServiceDates,
   SECOND_MS,
 } from '@yau-lok/domain';
-import { startOfMinute } from 'date-fns/startOfMinute';
 
 import { findDateOfDayType, isShuttleActive, parseDeparture } from './shuttleCalendar';
+import { getMinuteStartMs } from '../../state/clock';
 
 /**
  * Returns one service's schedule on `date`, as { service, departures, nextDepartureMs, hasEnded }.
@@ -17,7 +17,7 @@ import { findDateOfDayType, isShuttleActive, parseDeparture } from './shuttleCal
 function buildSchedule({ service, timetables, date, nowMs }) {
   const dateStartMs = getServiceDateStartMs(timetables, date);
   const timesMs = service.departures.map((time) => dateStartMs + parseDeparture(time) * SECOND_MS);
-  const remainingTimesMs = timesMs.filter((timeMs) => timeMs >= startOfMinute(nowMs).getTime());
+  const remainingTimesMs = timesMs.filter((timeMs) => timeMs >= getMinuteStartMs(nowMs));
   const hasEnded = remainingTimesMs.length === 0;
   const isFutureDate = date > getCampusDate(timetables, nowMs);
   const nextDepartureMs = hasEnded || isFutureDate ? null : remainingTimesMs[0];
