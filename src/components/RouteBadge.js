@@ -7,13 +7,14 @@ const MAX_LARGE_LABEL_LENGTH = 2;
 
 /** Decorative: the row or control around it names the route for screen readers. */
 export function RouteBadge({ route, size = 36 }) {
-  const borderRadius = route.mode === 'minibus' ? RADIUS.pill : size / 4;
+  const shapeStyle = route.mode === 'minibus' ? styles.round : { borderRadius: size / 4 };
   return (
     <View
       aria-hidden
       style={[
         styles.badge,
-        { minWidth: size, minHeight: size, borderRadius, backgroundColor: route.color },
+        shapeStyle,
+        { minWidth: size, minHeight: size, backgroundColor: route.color },
       ]}>
       <AppText
         variant={route.shortName.length > MAX_LARGE_LABEL_LENGTH ? 'caption' : 'label'}
@@ -27,4 +28,5 @@ export function RouteBadge({ route, size = 36 }) {
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  round: { paddingHorizontal: 5, borderRadius: RADIUS.pill },
 });

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { describeRoute } from '../arrivals/arrivalText';
 import { useNetwork } from '../hooks/useNetwork';
-import { MAP_OVERLAY_SHADOW, RADIUS, SPACING } from '../styles/tokens';
+import { COMPACT_WINDOW_WIDTH, MAP_OVERLAY_SHADOW, RADIUS, SPACING } from '../styles/tokens';
 
 function RouteChip({ route, isSelected, onPress }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  // Without their markers, five chips fit a narrow phone.
+  const hasMarker = useWindowDimensions().width >= COMPACT_WINDOW_WIDTH;
   return (
     <View style={styles.shadow}>
       <Touchable
@@ -19,13 +21,15 @@ function RouteChip({ route, isSelected, onPress }) {
         accessibilityState={{ selected: isSelected }}
         style={[styles.chip, { backgroundColor: isSelected ? route.color : colors.surfaceRaised }]}
         onPress={onPress}>
-        <View
-          style={[
-            styles.marker,
-            route.mode === 'minibus' && styles.roundMarker,
-            { backgroundColor: isSelected ? route.textColor : route.color },
-          ]}
-        />
+        {hasMarker && (
+          <View
+            style={[
+              styles.marker,
+              route.mode === 'minibus' && styles.roundMarker,
+              { backgroundColor: isSelected ? route.textColor : route.color },
+            ]}
+          />
+        )}
         <AppText weight="bold" color={isSelected ? route.textColor : 'onSurface'}>
           {route.shortName}
         </AppText>

@@ -21,7 +21,11 @@ function SheetPanel({ title, titleRef, onClose, children }) {
       style={[styles.backdrop, { paddingTop: insets.top, backgroundColor: colors.backdrop }]}
       onAccessibilityEscape={onClose}>
       <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onClose} />
-      <View style={[styles.panel, { backgroundColor: colors.background }]}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+        ]}>
         <View style={styles.header}>
           {/* Focus needs a native view, and the ref of Paper's Text is not one. */}
           <View ref={titleRef} accessible role="heading" style={styles.title}>
@@ -69,7 +73,12 @@ export function Sheet({ title, onClose, children }) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   dismissArea: { flexGrow: 1, minHeight: SPACING.xl },
-  panel: { flexShrink: 1, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+  panel: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+  },
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   title: { flex: 1, paddingHorizontal: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -1,3 +1,4 @@
+import { isTimetableExpired } from '@yau-lok/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
@@ -17,12 +18,15 @@ export function StatusBanner({ feed, isFullBleed }) {
   const { t } = useTranslation();
   const { timetables } = useNetwork();
   const status = useClockValue((nowMs) => getBannerStatus(feed, timetables, nowMs));
+  const hasNoTimes = useClockValue(
+    (nowMs) => feed.status !== 'live' && isTimetableExpired(timetables, nowMs)
+  );
   if (!status) return null;
   return (
     <Banner
       icon={ICONS_BY_STATUS[status]}
       title={t(`arrivals.banners.${status}.title`)}
-      description={t(`arrivals.banners.${status}.description`)}
+      description={hasNoTimes ? null : t(`arrivals.banners.${status}.description`)}
       isFullBleed={isFullBleed}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { PillBar } from './PillBar';
+import { SPACING } from '../styles/tokens';
 
 export function TitleBar({ title, action }) {
   return (
@@ -17,5 +18,5 @@ export function TitleBar({ title, action }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: SPACING.sm },
 });

@@ -11,7 +11,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 export function StopDetailScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const stop = useNetwork().stopsById.get(params.stopId);
-  if (stop) return <StopDetail stop={stop} origin={params} />;
+  if (stop) return <StopDetail key={stop.id} stop={stop} origin={params} />;
   return (
     <Screen header={<TitleBar title={t('stop.title')} />}>
       <EmptyState icon="map-marker-off" title={t('stop.noLongerServed')}>

@@ -88,6 +88,12 @@ describe('arrivals', () => {
     expect(screen.queryByText(/No service/)).toBeNull();
   });
 
+  test('promises no scheduled times offline once the timetable is out of date', async () => {
+    await renderStop({ nowMs: Date.parse('2099-01-05T10:00:00+08:00'), isOnline: false });
+
+    expect(screen.getByRole('alert')).toHaveAccessibleName('Offline');
+  });
+
   test('labels a time in Chinese', async () => {
     await renderStop({ storedValues: { settings: { language: 'zh-Hant' } } });
 
