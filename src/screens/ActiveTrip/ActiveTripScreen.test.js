@@ -47,6 +47,15 @@ describe('progress', () => {
     expect(positionLabel).toBeOnTheScreen();
   });
 
+  test('sends no request for a location update', async () => {
+    const { adapters, server } = await launchTrip();
+    const initialCount = server.requests.length;
+
+    await moveAlongRoute(adapters, MID_RIDE);
+
+    expect(server.requests).toHaveLength(initialCount);
+  });
+
   test('warns of a weak signal when fixes stop', async () => {
     const { adapters } = await launchTrip();
     await moveAlongRoute(adapters, MID_RIDE);

@@ -27,6 +27,7 @@ export function TripAlert({ alert }) {
   const { reminders } = useRuntime();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // A small screen gives the space of the route's title and the icon to the stop request.
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
 
   function dismissAlert() {
@@ -37,7 +38,12 @@ export function TripAlert({ alert }) {
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.alert }]}>
-      <TripHeader route={route} direction={direction} color={colors.onAlert} />
+      <TripHeader
+        route={route}
+        direction={direction}
+        color={colors.onAlert}
+        isTitleHidden={isCompact}
+      />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.message}>
           {!isCompact && <Icon name={ICONS_BY_KIND[kind]} size={80} color="onAlert" />}
@@ -60,7 +66,13 @@ export function TripAlert({ alert }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl, padding: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
   message: { alignItems: 'center', gap: SPACING.md },
   button: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
 });

@@ -11,11 +11,8 @@ import { IconButton } from '../../components/IconButton';
 import { useLocalize } from '../../hooks/useLocalize';
 import { SPACING } from '../../styles/tokens';
 
-// The header does not scroll, and at full scale it would push the call-out phrase off the screen.
-const MAX_FONT_SCALE = 1.3;
-
 /** Extends under the status bar, whose icons it matches to the text's `color`. */
-export function TripHeader({ route, direction, color, backgroundColor, action }) {
+export function TripHeader({ route, direction, color, backgroundColor, isTitleHidden, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -31,15 +28,16 @@ export function TripHeader({ route, direction, color, backgroundColor, action })
         color={color}
         onPress={() => navigation.goBack()}
       />
-      <AppText
-        role="heading"
-        aria-label={t('trip.routeTitle', { route: getSpokenRouteName(route), headsign })}
-        variant="headline"
-        color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.title}>
-        {t('trip.routeTitle', { route: route.shortName, headsign })}
-      </AppText>
+      {!isTitleHidden && (
+        <AppText
+          role="heading"
+          aria-label={t('trip.routeTitle', { route: getSpokenRouteName(route), headsign })}
+          variant="headline"
+          color={color}
+          style={styles.title}>
+          {t('trip.routeTitle', { route: route.shortName, headsign })}
+        </AppText>
+      )}
       {action}
     </View>
   );

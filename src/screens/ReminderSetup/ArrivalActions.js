@@ -9,7 +9,7 @@ import { useNetwork } from '../../hooks/useNetwork';
 import { joinPhrases } from '../../locales/languages';
 import { SPACING } from '../../styles/tokens';
 
-const UNKNOWN_TIME = '––:––';
+const UNKNOWN_TIME = '--:--';
 
 function NotifyTime({ draft }) {
   const { t, i18n } = useTranslation();
@@ -18,6 +18,7 @@ function NotifyTime({ draft }) {
     describeNotifyTime({ i18n, timetables, draft, nowMs })
   );
   const { clockTime = UNKNOWN_TIME, wait, isPast } = notifyTime ?? {};
+  const timeColor = isPast ? 'error' : 'onSurface';
   return (
     <View
       accessible
@@ -28,7 +29,7 @@ function NotifyTime({ draft }) {
         {t('reminderSetup.leaveAt')}
       </AppText>
       <View style={styles.time}>
-        <AppText variant="figure" color={isPast ? 'error' : 'onSurface'} isTabular>
+        <AppText variant="figure" color={notifyTime ? timeColor : 'onSurfaceVariant'} isTabular>
           {clockTime}
         </AppText>
         <AppText color={isPast ? 'error' : 'onSurfaceVariant'}>{wait}</AppText>

@@ -1,4 +1,3 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo, useState } from 'react';
 
 import { getArrivalOptions } from './arrivalOptions';
@@ -8,6 +7,7 @@ import { useIsSkeletonVisible } from '../../components/ArrivalTimes/useIsSkeleto
 import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { isWalkMinutesValid, MIN_WALK_MINUTES } from '../../reminders/drafts';
+import { getMinuteStartMs } from '../../state/clock';
 
 const LATER_PAGE_SIZE = 5;
 const MAX_SCHEDULED_COUNT = 200;
@@ -20,7 +20,7 @@ export function useArrivalOptions(visit, draft) {
   const [laterCount, setLaterCount] = useState(0);
   const walkMinutes = isWalkMinutesValid(draft.walkMinutes) ? draft.walkMinutes : MIN_WALK_MINUTES;
 
-  const minuteStartMs = useClockValue((nowMs) => startOfMinute(nowMs).getTime());
+  const minuteStartMs = useClockValue(getMinuteStartMs);
   const scheduledArrivals = useMemo(
     () =>
       listScheduledArrivals({

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderRow } from './ReminderRow';
-import { useReminderSummary } from './useReminderSummary';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { StartTripButton } from '../../components/TripStart/StartTripButton';
@@ -27,8 +26,7 @@ function TripButton({ reminder, title }) {
   );
 }
 
-export function ActiveReminderCard({ reminder }) {
-  const summary = useReminderSummary({ reminder });
+export function ActiveReminderCard({ reminder, summary }) {
   return (
     <Card>
       <View>

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReminderRow } from './ReminderRow';
-import { useReminderSummary } from './useReminderSummary';
 import { Button } from '../../components/Button';
 import { joinPhrases } from '../../locales/languages';
 
 // The button moves to its own line when it would leave the summary less than this.
 const MIN_SUMMARY_WIDTH = 220;
 
-export function PastReminderRow({ reminder }) {
+export function PastReminderRow({ reminder, summary }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const summary = useReminderSummary({ reminder, isPast: true });
   return (
     <View style={styles.row}>
       <View style={styles.summary}>

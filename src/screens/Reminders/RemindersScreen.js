@@ -1,3 +1,4 @@
+import { getCampusDate } from '@yau-lok/domain';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { useTheme } from 'react-native-paper';
 import { ActiveReminderCard } from './ActiveReminderCard';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { PastReminderRow } from './PastReminderRow';
+import { summarizeReminder } from './reminderSummary';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -13,11 +15,16 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useClockValue } from '../../hooks/useClockValue';
+import { useNetwork } from '../../hooks/useNetwork';
 import { activeRemindersAtom, pastRemindersAtom } from '../../state/trip';
 
 export function RemindersScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { colors } = useTheme();
+  const network = useNetwork();
+  const today = useClockValue((nowMs) => getCampusDate(network.timetables, nowMs));
+  const getSummary = (fields) => summarizeReminder({ i18n, network, today, ...fields });
   const activeReminders = useAtomValue(activeRemindersAtom);
   const pastReminders = useAtomValue(pastRemindersAtom);
   const isEmpty = activeReminders.length === 0 && pastReminders.length === 0;
@@ -53,14 +60,22 @@ export function RemindersScreen({ navigation }) {
         </>
       )}
       {activeReminders.map((reminder) => (
-        <ActiveReminderCard key={reminder.id} reminder={reminder} />
+        <ActiveReminderCard
+          key={reminder.id}
+          reminder={reminder}
+          summary={getSummary({ reminder })}
+        />
       ))}
       {pastReminders.length > 0 && (
         <>
           <SectionHeading>{t('reminders.past')}</SectionHeading>
           <Card>
             {pastReminders.map((reminder) => (
-              <PastReminderRow key={reminder.id} reminder={reminder} />
+              <PastReminderRow
+                key={reminder.id}
+                reminder={reminder}
+                summary={getSummary({ reminder, isPast: true })}
+              />
             ))}
           </Card>
         </>

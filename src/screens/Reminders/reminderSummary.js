@@ -48,9 +48,9 @@ function describeGetOffReminder({ i18n, reminder }, [boardStopName, alightStopNa
  * Returns the { route, title, description } of a row in the list. `route` is null when the network
  * no longer has the reminder's route or one of its stops.
  */
-export function summarizeReminder({ i18n, network, reminder, isPast, nowMs }) {
+export function summarizeReminder({ i18n, network, reminder, isPast, today }) {
   const { timetables, routesById, stopsById } = network;
-  const context = { i18n, timetables, reminder, today: getCampusDate(timetables, nowMs) };
+  const context = { i18n, timetables, reminder, today };
   const outcome = isPast ? describeOutcome(context) : '';
   const route = routesById.get(reminder.routeId);
   const stopIds = [reminder.boardStopId, reminder.alightStopId].filter(Boolean);
