@@ -14,8 +14,10 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
@@ -120,6 +122,13 @@ test('lists the ids of the notifications that wait for a trigger', async () => {
   ]);
 
   expect(await notifications.listPendingIds()).toEqual(['id-1']);
+});
+
+test('clears pending and delivered notifications', async () => {
+  await notifications.clearAll();
+
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('reports and consumes the tap that launched the app', () => {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@yau-lok/domain';
 import { AppState } from 'react-native';
 
+import { registerLocationTask } from './registerLocationTask';
 import { launchService, relaunchService } from '../../test/app/launchService';
 import { buildGetOffReminder, getRoutePosition } from '../../test/fixtures/reminders';
 import { isScreenReaderOnAtom } from '../state/device';
@@ -80,6 +81,15 @@ describe('the location task', () => {
     expect(listDeliveredTitles(adapters)).toEqual(['Get ready to get off', 'This is your stop']);
   });
 
+  test('alerts in a new process that the system started only for a location update', async () => {
+    const { adapters } = await launchTrip();
+    registerLocationTask({ ...adapters });
+
+    await rideTo(adapters, NEAR_ALERT_STOP);
+
+    expect(listDeliveredTitles(adapters)).toEqual(['Get ready to get off']);
+  });
+
   test('stops tracking at the final alert, which stays until dismissed', async () => {
     const { adapters, getState } = await launchTrip();
 
@@ -138,7 +148,9 @@ describe('the location task', () => {
 
     expect([...adapters.storage.items.values()].join()).not.toMatch(/"(lat|lon)"/);
   });
+});
 
+describe('speech', () => {
   test('speaks each next stop once, and the alert, when voice is on', async () => {
     const { adapters } = await launchTrip({ voiceOn: true });
 
