@@ -26,7 +26,7 @@ export function ReminderSetup({ header, form, boardVisit, onChange }) {
   const arrivalOptions = useArrivalOptions(boardVisit, formDraft);
   const { isLoading, selectedArrival } = arrivalOptions;
   const draft = { ...formDraft, arrival: isLoading ? null : selectedArrival };
-  const save = useReminderSave(draft);
+  const save = useReminderSave();
   const Actions = form.type === 'arrival' ? ArrivalActions : GetOffActions;
 
   function updateForm(changes) {
@@ -40,8 +40,8 @@ export function ReminderSetup({ header, form, boardVisit, onChange }) {
       <Actions
         draft={draft}
         isDisabled={isLoading || save.step === 'saving'}
-        onSave={() => save.saveDraft()}
-        onSaveAndStart={() => save.saveDraft({ shouldStartTrip: true })}
+        onSave={() => save.saveDraft({ draft })}
+        onSaveAndStart={() => save.saveDraft({ draft, shouldStartTrip: true })}
       />
     </>
   );

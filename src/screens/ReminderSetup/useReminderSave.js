@@ -13,15 +13,15 @@ import { toastAtom } from '../../state/toast';
 const EDITING = { step: 'editing' };
 
 /**
- * Saves `draft` and leaves the screen. `step` is "editing", "saving", "permission" or
+ * Saves a draft and leaves the screen. `step` is "editing", "saving", "permission" or
  * "exactAlarms", and `refusal` is the status of a refused save. SavePrompts shows the last two.
  */
-export function useReminderSave(draft) {
+export function useReminderSave() {
   const navigation = useNavigation();
   const { reminders, store } = useRuntime();
   const { timetables } = useNetwork();
   const sendDiagnosticEvent = useSendDiagnosticEvent();
-  const [{ step, refusal, shouldStartTrip }, setState] = useState(EDITING);
+  const [{ step, refusal, refusedRequest }, setState] = useState(EDITING);
   const tripStart = useTripStart({
     onStarted: () => navigation.isFocused() && navigation.replace('ActiveTrip'),
     onAborted: closeForm,
@@ -37,18 +37,18 @@ export function useReminderSave(draft) {
     store.set(toastAtom, { messageKey: `reminderSetup.saved.${type}`, values: { time } });
   }
 
-  async function saveDraft(options = {}) {
+  async function saveDraft({ draft, shouldStartTrip }) {
     Keyboard.dismiss();
     setState({ step: 'saving' });
     const { status, reminder, shouldOfferExactAlarms } = await reminders.saveReminder(draft);
     if (status !== 'saved') {
       const nextStep = isPermissionRefusal(status) ? 'permission' : 'editing';
-      setState({ ...options, step: nextStep, refusal: status });
+      setState({ step: nextStep, refusal: status, refusedRequest: { draft, shouldStartTrip } });
       return;
     }
 
     sendDiagnosticEvent('reminder_saved', { type: reminder.type });
-    if (options.shouldStartTrip) {
+    if (shouldStartTrip) {
       await tripStart.startTrip(reminder.id);
     } else if (shouldOfferExactAlarms) {
       setState({ step: 'exactAlarms' });
@@ -63,7 +63,8 @@ export function useReminderSave(draft) {
     refusal,
     tripStart,
     saveDraft,
-    retrySave: () => saveDraft({ shouldStartTrip }),
+    // The form's current draft has no arrival while its times reload after a visit to settings.
+    retrySave: () => saveDraft(refusedRequest),
     resumeEditing: () => setState(EDITING),
   };
 }

@@ -6,6 +6,7 @@ import {
   applyChange,
   pressControl,
   readStoredValue,
+  setAppState,
 } from '../../../test/app/renderApp';
 import {
   buildArrivalReminder,
@@ -133,6 +134,19 @@ describe('permissions', () => {
     await visitSystemSettings(() => adapters.notifications.setPermission('granted'));
 
     expect(readStoredValue(adapters, 'reminders')).toMatchObject([{ walkMinutes: 8 }]);
+  });
+
+  test('the arrival that the rider saw is saved while the times reload after a long absence', async () => {
+    const { adapters, server } = await launchArrivalSetup({ notificationPermission: 'denied' });
+    await pressControl('Save');
+    await setAppState('background');
+    adapters.notifications.setPermission('granted');
+    server.failure = 'timeout';
+    await advanceSeconds(60);
+
+    await setAppState('active');
+
+    expect(readStoredValue(adapters, 'reminders')).toMatchObject([{ targetVehicleId: '11M-2' }]);
   });
 
   test('returning from settings with nothing changed does not prompt again', async () => {
