@@ -163,6 +163,16 @@ describe('a feed error', () => {
     expect(screen.getByText('estimated')).toBeOnTheScreen();
   });
 
+  test('ends at a reconnect, before the next retry is due', async () => {
+    const { adapters, server } = await renderHome({ failure: 'serverError' });
+    await applyChange(() => adapters.connectivity.setValue(false));
+    server.failure = null;
+
+    await applyChange(() => adapters.connectivity.setValue(true));
+
+    expect(screen.getByText('estimated')).toBeOnTheScreen();
+  });
+
   test('gives way to the Offline banner', async () => {
     const { adapters } = await renderHome({ failure: 'serverError' });
 

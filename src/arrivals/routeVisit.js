@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '@yau-lok/domain';
 
-import { isVisitBoardable, listDirectionVisits } from '../arrivals/stopVisits';
+import { isVisitBoardable, listDirectionVisits } from './stopVisits';
 
 /** Returns the first boardable campus visit, else the first visit. */
 function selectDefaultVisit(visits) {

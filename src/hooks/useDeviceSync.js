@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
@@ -9,9 +9,14 @@ import { resolveLanguage } from '../locales/languages';
 import { isOnlineAtom, isReduceMotionOnAtom, isScreenReaderOnAtom } from '../state/device';
 import { settingsAtom } from '../state/settings';
 
+function isRetrying(query) {
+  return query.state.fetchFailureCount > 0;
+}
+
 /** Keeps the atoms, react-query and i18next in step with the phone's state and settings. */
 export function useDeviceSync() {
   const { adapters, store, i18n } = useRuntime();
+  const queryClient = useQueryClient();
   const language = resolveLanguage(useAtomValue(settingsAtom).language, useLocales());
 
   useEffect(() => {
@@ -23,8 +28,10 @@ export function useDeviceSync() {
       adapters.connectivity.subscribe((isOnline) => {
         store.set(isOnlineAtom, isOnline);
         onlineManager.setOnline(isOnline);
+        // A reconnect refetches at once, but not a query that is waiting for its next retry.
+        if (!isOnline) queryClient.cancelQueries({ predicate: isRetrying });
       }),
-    [adapters, store]
+    [adapters, queryClient, store]
   );
 
   useEffect(
