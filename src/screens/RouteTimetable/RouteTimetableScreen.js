@@ -1,11 +1,9 @@
 import { isTimetableExpired } from '@yau-lok/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Timetable } from './Timetable';
 import { toBoardableVisit } from '../../arrivals/routeVisit';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { RouteBadge } from '../../components/RouteBadge';
 import { Screen } from '../../components/Screen';
 import { ServiceAlerts } from '../../components/ServiceAlerts/ServiceAlerts';
 import { TitleBar } from '../../components/TitleBar';
@@ -13,7 +11,6 @@ import { UnknownRouteScreen } from '../../components/UnknownRouteScreen';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useRouteVisit } from '../../hooks/useRouteVisit';
-import { SPACING } from '../../styles/tokens';
 
 /** Shows the times at the optional `stopId`, else at campus. */
 export function RouteTimetableScreen({ route: { params } }) {
@@ -22,26 +19,18 @@ export function RouteTimetableScreen({ route: { params } }) {
   const visit = useRouteVisit(params);
   const isExpired = useClockValue((nowMs) => isTimetableExpired(network.timetables, nowMs));
   if (!visit) return <UnknownRouteScreen />;
-
-  const badge = (
-    <View style={styles.badge}>
-      <RouteBadge route={visit.route} />
-    </View>
-  );
-  const header = <TitleBar title={t('timetable.title')} action={badge} />;
-  if (!isExpired) return <Timetable header={header} visit={toBoardableVisit(network, visit)} />;
   return (
-    <Screen header={header}>
+    <Screen header={<TitleBar title={t('timetable.title')} />}>
       <ServiceAlerts routeIds={[visit.route.id]} />
-      <EmptyState
-        icon="calendar-alert"
-        title={t('arrivals.banners.timetableExpired.title')}
-        description={t('timetable.expiredDescription')}
-      />
+      {isExpired ? (
+        <EmptyState
+          icon="calendar-alert"
+          title={t('arrivals.banners.timetableExpired.title')}
+          description={t('timetable.expiredDescription')}
+        />
+      ) : (
+        <Timetable visit={toBoardableVisit(network, visit)} />
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginRight: SPACING.xs },
-});

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { describeRoute } from '../../arrivals/arrivalText';
 import { BoardStopPicker } from '../../components/BoardStopPicker';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { RouteBadge } from '../../components/RouteBadge';
 import { useLocalize } from '../../hooks/useLocalize';
 import { joinPhrases } from '../../locales/languages';
 
@@ -29,7 +29,7 @@ export function StopSelector({ visit, onChange }) {
           t('timetable.departuresFrom', { stop: stopName }),
         ])}
         accessibilityHint={t('timetable.changesStop')}
-        leading={<IconTile icon="bus-stop" />}
+        leading={<RouteBadge route={visit.route} />}
         title={stopName}
         description={t('timetable.timesAtStop')}
         trailing={<Icon name="chevron-down" color="onSurfaceVariant" />}

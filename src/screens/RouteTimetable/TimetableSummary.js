@@ -18,6 +18,7 @@ import { SPACING } from '../../styles/tokens';
 export function TimetableSummary({ visit, dayType, departures, nextDeparture, onDayTypeChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasService = departures.length > 0;
   return (
     <>
       <ServiceAlerts routeIds={[visit.route.id]} />
@@ -26,19 +27,17 @@ export function TimetableSummary({ visit, dayType, departures, nextDeparture, on
         onChange={(directionId) => navigation.setParams({ directionId })}
       />
       <DayTypeSelector value={dayType} onChange={onDayTypeChange} />
-      {departures.length > 0 ? (
+      <Card>
+        <StopSelector
+          visit={visit}
+          onChange={(selectedVisit) => navigation.setParams(getVisitParams(selectedVisit))}
+        />
+        {hasService && (
+          <ServiceHours route={visit.route} departures={departures} nextDeparture={nextDeparture} />
+        )}
+      </Card>
+      {hasService ? (
         <>
-          <Card>
-            <StopSelector
-              visit={visit}
-              onChange={(selectedVisit) => navigation.setParams(getVisitParams(selectedVisit))}
-            />
-            <ServiceHours
-              route={visit.route}
-              departures={departures}
-              nextDeparture={nextDeparture}
-            />
-          </Card>
           <AppText variant="footnote" color="onSurfaceVariant" style={styles.note}>
             {t('timetable.approximate')}
           </AppText>
