@@ -19,18 +19,17 @@ export function RouteTimetableScreen({ route: { params } }) {
   const visit = useRouteVisit(params);
   const isExpired = useClockValue((nowMs) => isTimetableExpired(network.timetables, nowMs));
   if (!visit) return <UnknownRouteScreen />;
+
+  const header = <TitleBar title={t('timetable.title')} />;
+  if (!isExpired) return <Timetable header={header} visit={toBoardableVisit(network, visit)} />;
   return (
-    <Screen header={<TitleBar title={t('timetable.title')} />}>
+    <Screen header={header}>
       <ServiceAlerts routeIds={[visit.route.id]} />
-      {isExpired ? (
-        <EmptyState
-          icon="calendar-alert"
-          title={t('arrivals.banners.timetableExpired.title')}
-          description={t('timetable.expiredDescription')}
-        />
-      ) : (
-        <Timetable visit={toBoardableVisit(network, visit)} />
-      )}
+      <EmptyState
+        icon="calendar-alert"
+        title={t('arrivals.banners.timetableExpired.title')}
+        description={t('timetable.expiredDescription')}
+      />
     </Screen>
   );
 }

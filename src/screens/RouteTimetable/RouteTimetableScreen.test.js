@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { advanceSeconds, pressControl, renderApp } from '../../../test/app/renderApp';
+import { buildServiceAlert } from '../../../test/fixtures/content';
 import { timetables } from '../../api/bundledNetwork.json';
 
 const path = 'route/11M/timetable';
@@ -73,6 +74,12 @@ test('expands a headway band to its departures', async () => {
   await pressControl('20:00 to 00:00, every 6 minutes');
 
   expect(screen.getByText('23:54')).toBeOnTheScreen();
+});
+
+test('shows an alert for the route once', async () => {
+  await renderApp({ path, responses: { '/alerts': [buildServiceAlert({ routeIds: ['11M'] })] } });
+
+  expect(screen.getAllByText('Typhoon signal 8')).toHaveLength(1);
 });
 
 test('says when a day has no service', async () => {
