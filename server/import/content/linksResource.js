@@ -24,6 +24,7 @@ const schema = z.object({
   url: urlSchema,
   order: z
     .string()
+    .normalize('NFKC')
     .regex(/^\d{1,4}(\.0+)?$/, 'is not a whole number from 0 to 9999')
     .transform(Number)
     .default(null),

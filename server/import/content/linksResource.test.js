@@ -29,6 +29,12 @@ test('links keep the order of the file', async () => {
   expect(links.map((link) => link.title)).toEqual(['B', 'A']);
 });
 
+test('an order can have the full-width digits of a Chinese keyboard', async () => {
+  const links = await publishLinks('title,url,order', 'A,https://a.example,１２');
+
+  expect(links).toMatchObject([{ order: 12 }]);
+});
+
 test('the order column overrides the order of the file', async () => {
   const links = await publishLinks(
     'title,url,order',
