@@ -1,5 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
+import { countAtMost } from './binarySearch.js';
+
 // A position is { lat, lon }. A shape point is [lat, lon]. cheap-ruler takes [lon, lat].
 function toRulerPoint({ lat, lon }) {
   return [lon, lat];
@@ -55,8 +57,8 @@ export function listProjections({ ruler, segments }, position, maxOffsetMeters =
 
 /** Returns { lat, lon, heading } at `progressMeters` along the line, clamped to its ends. */
 export function getPositionAlongLine({ ruler, segments }, progressMeters) {
-  const { start, end, startMeters, heading } =
-    segments.findLast((segment) => segment.startMeters <= progressMeters) ?? segments[0];
+  const startedCount = countAtMost(segments, (segment) => segment.startMeters, progressMeters);
+  const { start, end, startMeters, heading } = segments[Math.max(0, startedCount - 1)];
   const [lon, lat] = ruler.along([start, end], progressMeters - startMeters);
   return { lat, lon, heading };
 }

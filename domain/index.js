@@ -1,4 +1,5 @@
 export * from './arrivals.js';
+export * from './binarySearch.js';
 export * from './campusTime.js';
 export * from './diagnostics.js';
 export * from './geometry.js';
