@@ -12,19 +12,19 @@ export async function listVehicleStates(db) {
 
 /**
  * Locks a route until the transaction ends. Returns the `state` of one vehicle, which can be null
- * or on another route, and the `otherStates` of the route.
+ * or on another route, and the `otherStates` of the route, with only their `claims`.
  */
 export async function lockRouteStates(client, { routeId, vehicleId }) {
   await acquireTransactionLock(client, `route:${routeId}`);
   const { rows } = await client.query(
-    'SELECT state FROM vehicle_states WHERE route_id = $1 OR vehicle_id = $2 ORDER BY vehicle_id',
+    `SELECT
+       (SELECT state FROM vehicle_states WHERE vehicle_id = $2) AS state,
+       coalesce(json_agg(json_build_object('claims', state->'claims') ORDER BY vehicle_id), '[]')
+         AS "otherStates"
+     FROM vehicle_states WHERE route_id = $1 AND vehicle_id <> $2`,
     [routeId, vehicleId]
   );
-  const states = rows.map((row) => row.state);
-  return {
-    state: states.find((state) => state.vehicleId === vehicleId) ?? null,
-    otherStates: states.filter((state) => state.vehicleId !== vehicleId),
-  };
+  return rows[0];
 }
 
 export async function saveVehicleState(db, state) {
