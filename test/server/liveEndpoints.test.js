@@ -105,8 +105,8 @@ test.each([
   expect([response.status, response.body.error.code]).toEqual([404, 'not_found']);
 });
 
-test('forbids caching of live data', async () => {
-  const { headers } = await server.api.get('/routes/11M/vehicles');
+test.each(['/routes/11M/vehicles', '/alerts'])('forbids caching of %s', async (path) => {
+  const { headers } = await server.api.get(path);
 
   expect(headers['cache-control']).toBe('no-store');
 });
