@@ -5,7 +5,6 @@ import { FirstDepartures } from './FirstDepartures';
 import { toBoardableVisit } from '../../arrivals/routeVisit';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
 import { useLocalize } from '../../hooks/useLocalize';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNextDeparture } from '../../hooks/useNextDeparture';
@@ -46,14 +45,10 @@ export function NoServiceNotice({ status, selectedVisit }) {
           description={t('timetable.expiredDescription')}
         />
       )}
-      <View style={styles.section}>
-        <SectionHeading>{t('routeMap.stops')}</SectionHeading>
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingTop: SPACING.sm },
-  section: { paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NoServiceNotice } from './NoServiceNotice';
@@ -8,9 +9,11 @@ import { RouteTitle } from './RouteTitle';
 import { StopListItem } from './StopListItem';
 import { useInitialScroll } from './useInitialScroll';
 import { PullToRefresh } from '../../components/PullToRefresh';
+import { SectionHeading } from '../../components/SectionHeading';
 import { SPACING } from '../../styles/tokens';
 
 export function StopList({ visits, selectedVisit, feeds, serviceStatus, isCondensed }) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isServed = serviceStatus === 'served';
   const scrollProps = useInitialScroll(
@@ -27,9 +30,14 @@ export function StopList({ visits, selectedVisit, feeds, serviceStatus, isConden
       refreshControl={<PullToRefresh />}
       ListHeaderComponent={
         <>
-          {isCondensed && <RouteTitle visit={selectedVisit} style={styles.title} />}
-          {isCondensed && <RouteSwitcher route={selectedVisit.route} />}
           {!isServed && <NoServiceNotice status={serviceStatus} selectedVisit={selectedVisit} />}
+          {isCondensed && <RouteTitle visit={selectedVisit} style={styles.heading} />}
+          {isCondensed && <RouteSwitcher route={selectedVisit.route} />}
+          {!isServed && (
+            <View style={styles.heading}>
+              <SectionHeading>{t('routeMap.stops')}</SectionHeading>
+            </View>
+          )}
         </>
       }
       renderItem={({ item: visit, index }) => (
@@ -46,5 +54,5 @@ export function StopList({ visits, selectedVisit, feeds, serviceStatus, isConden
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });
