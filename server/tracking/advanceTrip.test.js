@@ -1,5 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
 
+import { indexNetwork } from './networkIndex.js';
+import { buildLoopNetwork } from '../../dev/evaluation/loopNetwork.js';
 import { NOW_MS } from '../../test/fixtures/time.js';
 import { campusIndex, locateOnLine, ScriptedVehicle } from '../../test/server/scriptedFleet.js';
 
@@ -54,6 +56,17 @@ test('does not depart on a fix that is past the first stop by less than its accu
   vehicle.sendReport({ ...locateOnLine('11M_0', 60), accuracyMeters: 50 });
 
   expect(vehicle.state.trip.hasDeparted).toBe(false);
+});
+
+test('waits at the first stop of a loop whose shape runs on past it', () => {
+  const network = buildLoopNetwork();
+  const [direction] = network.routes[0].directions;
+  direction.shape.push(direction.shape[1]);
+  const vehicle = new ScriptedVehicle({ networkIndex: indexNetwork(network) });
+
+  vehicle.driveAlong(direction.id, { toMeters: direction.stopProgressMeters.at(-1) });
+
+  expect(Math.abs(vehicle.state.trip.progressMeters)).toBeLessThan(1);
 });
 
 test('dates a departure shortly before the first report after a silent layover', () => {

@@ -17,16 +17,19 @@ const COST_PRECISION = 100;
 const MISMATCH_METERS_PER_COST = 20;
 // The longer the interval between two reports, the more the road can bend between them.
 const BEND_METERS_PER_SECOND = 4;
+// The jitter of a standing vehicle would otherwise add up against the candidate that moves with it.
+const JITTER_METERS = 40;
 const MIN_RIVAL_METERS = 300;
 
 /** Returns the cost of the cheapest path from any of `candidates` to `observation`. */
-function getPathCost(networkIndex, candidates, observation) {
+function getPathCost({ networkIndex, candidates, isMoving }, observation) {
   let pathCost = RESTART_COST;
   for (const candidate of candidates) {
     if (candidate.cost >= pathCost) break;
     const routeMeters = getRouteDistanceMeters(networkIndex, candidate, observation);
     const elapsedMs = observation.matchedAtMs - candidate.matchedAtMs;
     if (!isPlausibleMove(routeMeters, elapsedMs)) continue;
+    if (!isMoving && Math.abs(routeMeters) <= JITTER_METERS) return candidate.cost;
     const straightMeters = getStraightDistanceMeters(networkIndex, candidate, observation);
     const bendMeters = routeMeters > 0 ? (BEND_METERS_PER_SECOND * elapsedMs) / SECOND_MS : 0;
     const mismatchCost =
@@ -46,9 +49,9 @@ function addCost({ directionId, progressMeters, matchedAtMs, cost }, extraCost) 
  * Returns the candidates after one report, best first. Each earlier candidate also survives
  * unchanged, on the hypothesis that the report is an outlier.
  */
-export function updateCandidates(networkIndex, candidates, observations) {
+export function updateCandidates({ networkIndex, candidates, observations, isMoving }) {
   const extended = observations.map((observation) =>
-    addCost(observation, getPathCost(networkIndex, candidates, observation))
+    addCost(observation, getPathCost({ networkIndex, candidates, isMoving }, observation))
   );
   const unchanged = candidates.map((candidate) => addCost(candidate, OUTLIER_COST));
   const ranked = [...extended, ...unchanged].sort((first, second) => first.cost - second.cost);

@@ -39,8 +39,10 @@ function isContinuation({ networkIndex, state, match, isDecided }) {
   const elapsedMs = match.matchedAtMs - trip.endedAtMs;
   if (elapsedMs > MAX_UNOBSERVED_MS && distanceMeters > MAX_METERS_AFTER_DWELL) return false;
   // A detour or a lasting GPS error can touch the line where it passes again much later.
-  const bendMeters = distanceMeters - getStraightDistanceMeters(networkIndex, trip, match);
-  if (bendMeters > MAX_SHORTCUT_METERS) return false;
+  const excessMeters = distanceMeters - MAX_SHORTCUT_METERS;
+  if (excessMeters > 0 && excessMeters > getStraightDistanceMeters(networkIndex, trip, match)) {
+    return false;
+  }
   return (
     isPlausibleMove(distanceMeters, elapsedMs) || (isDecided && isShortcut(trip, distanceMeters))
   );

@@ -27,6 +27,15 @@ describe('on the campus spur of 11_0, whose tip is at 4,219 m', () => {
 
     expect(vehicle.state.trip.progressMeters).toBe(toMeters);
   });
+
+  test('takes no evidence for either way from the drift of a standing vehicle', () => {
+    const vehicle = new ScriptedVehicle().driveAlong('11_0', { toMeters: 4150, heading: null });
+    const [, wayOut] = vehicle.state.candidates;
+
+    vehicle.sendReport({ ...locateOnLine('11_0', 4135), heading: null });
+
+    expect(vehicle.state.candidates[1].cost).toBeCloseTo(wayOut.cost, 1);
+  });
 });
 
 describe('a vehicle that joins mid-route', () => {

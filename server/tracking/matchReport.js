@@ -43,9 +43,15 @@ function matchOffRouteFix(route, state, fix) {
 function matchFix({ networkIndex, route, state, fix }) {
   const { lat, lon, reportedAtMs } = fix;
   const motion = updateMotion(state.motion, fix);
-  const observations = listObservations(route, fix, { isMoving: motion !== state.motion });
+  const isMoving = motion !== state.motion;
+  const observations = listObservations(route, fix, { isMoving });
   if (observations.length === 0) return matchOffRouteFix(route, state, fix);
-  const candidates = updateCandidates(networkIndex, state.candidates, observations);
+  const candidates = updateCandidates({
+    networkIndex,
+    candidates: state.candidates,
+    observations,
+    isMoving,
+  });
   const { trip, completedTrips } = followTrip({ networkIndex, state, candidates, fix });
   const match = assignPattern(networkIndex, { trip, candidates });
   const position = { lat, lon };

@@ -24,8 +24,20 @@ function measureDirection(direction) {
   };
 }
 
+// The transfer is negative for a loop whose shape runs past its terminus and overlaps itself.
+function closeLoop({ id, line, stopProgressMeters }) {
+  const [firstMeters, lastMeters] = [stopProgressMeters[0], stopProgressMeters.at(-1)];
+  const gapMeters = getDistanceMeters(
+    getPositionAlongLine(line, lastMeters),
+    getPositionAlongLine(line, firstMeters)
+  );
+  const lapMeters = lastMeters - firstMeters + gapMeters;
+  return { nextDirectionId: id, transferMeters: lapMeters - line.lengthMeters };
+}
+
 /** Finds the direction that starts nearest to the end of `direction`. A loop follows itself. */
 function findContinuation(direction, routeDirections) {
+  if (direction.stopIds[0] === direction.stopIds.at(-1)) return closeLoop(direction);
   const end = getPositionAlongLine(direction.line, direction.line.lengthMeters);
   const [nearest] = [direction, ...routeDirections]
     .map(({ id, line }) => ({

@@ -11,8 +11,8 @@ import { NOW_MS } from '../fixtures/time.js';
 export const campusIndex = indexNetwork(campusNetwork);
 
 /** Returns the fields of a report from `progressMeters` along a direction. */
-export function locateOnLine(directionId, progressMeters) {
-  const { routeId, line } = campusIndex.directionsById.get(directionId);
+export function locateOnLine(directionId, progressMeters, networkIndex = campusIndex) {
+  const { routeId, line } = networkIndex.directionsById.get(directionId);
   return { routeId, ...getPositionAlongLine(line, progressMeters) };
 }
 
@@ -55,10 +55,12 @@ export class ScriptedVehicle {
   }
 
   driveAlong(directionId, { fromMeters = 0, toMeters, metersPerSecond = 10, ...fields } = {}) {
-    const endMeters = toMeters ?? campusIndex.directionsById.get(directionId).line.lengthMeters;
+    const { networkIndex } = this;
+    const endMeters = toMeters ?? networkIndex.directionsById.get(directionId).line.lengthMeters;
     const stepMeters = (metersPerSecond * this.intervalMs) / SECOND_MS;
     for (let meters = fromMeters; meters < endMeters + stepMeters; meters += stepMeters) {
-      this.sendReport({ ...locateOnLine(directionId, Math.min(meters, endMeters)), ...fields });
+      const location = locateOnLine(directionId, Math.min(meters, endMeters), networkIndex);
+      this.sendReport({ ...location, ...fields });
     }
     return this;
   }
