@@ -8,6 +8,8 @@ const MAX_EVIDENCE_AGE_MS = 30 * MINUTE_MS;
 // One slow vehicle may have had a long boarding. Two in a row are a jam.
 const JAM_VEHICLE_COUNT = 2;
 const MIN_JAM_DELAY_MS = MINUTE_MS;
+// Where durations vary widely, as after a long dwell, two slow vehicles in a row are chance.
+const MIN_JAM_SPREADS = 5;
 const TIMETABLE_PRIOR_MS = 10 * MINUTE_MS;
 
 /** Returns the trips that are under way or have just ended. */
@@ -26,11 +28,12 @@ export function listLeaders(recentTrajectories, link, nowMs) {
   return leaders.length < JAM_VEHICLE_COUNT ? [] : leaders.slice(0, JAM_VEHICLE_COUNT);
 }
 
-/** Returns the fastest leader's time over `span` if all of them were held up, else `usualMs`. */
-export function applyJam(usualMs, leaders, span) {
+/** Returns the fastest leader's time over `link` if all of them were held up, else `usualMs`. */
+export function applyJam(usualMs, leaders, link) {
   if (leaders.length === 0) return usualMs;
-  const fastestMs = Math.min(...leaders.map((trajectory) => getDurationMs(trajectory, span)));
-  return fastestMs - usualMs >= MIN_JAM_DELAY_MS ? fastestMs : usualMs;
+  const fastestMs = Math.min(...leaders.map((trajectory) => getDurationMs(trajectory, link)));
+  const minDelayMs = Math.max(MIN_JAM_DELAY_MS, MIN_JAM_SPREADS * link.spreadMs);
+  return fastestMs - usualMs >= minDelayMs ? fastestMs : usualMs;
 }
 
 /** Returns the ratio of the recent trips' run times to the timetable's, shrunk towards 1. */

@@ -77,6 +77,13 @@ describe('with history', () => {
 
     expect(listDepartures([vehicle], { pastVehicles })).toEqual(['bus-1 10:40']);
   });
+
+  test('gives no departure to a vehicle that has waited 2 min longer than any before', () => {
+    const pastVehicles = turnRoundLastWeek({ arrivalIntervalMinutes: 5, layoverMinutes: 3 });
+    const vehicle = arriveAtCampus(getTimeMs('10:29')).standFor(5 * MINUTE_MS);
+
+    expect(listDepartures([vehicle], { pastVehicles })).toEqual([]);
+  });
 });
 
 test('gives no departure to a vehicle that is parked at the terminus', () => {

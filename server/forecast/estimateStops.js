@@ -6,7 +6,7 @@ import { clamp } from './statistics.js';
 
 // A vehicle that comes before its estimate is a missed one, so estimates are biased early. The bias
 // grows like the standard deviation of a sum of independent delays, and vanishes near the stop.
-const BIAS_PER_ROOT_SECOND = 2.6;
+const BIAS_PER_ROOT_SECOND = 2.3;
 const BIAS_OFFSET_SECONDS = 15;
 
 function getEarlyBiasMs(horizonMs) {

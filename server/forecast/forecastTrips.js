@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@yau-lok/domain';
 
 import { estimateStops } from './estimateStops.js';
-import { learnLink } from './links.js';
+import { learnPartialLink } from './links.js';
 import { findNominalDepartureMs } from './schedule.js';
 import { getNextStopIndex, STOP_RADIUS_METERS } from '../tracking/networkIndex.js';
 import { getCrossingTimeMs } from '../tracking/trajectory.js';
@@ -46,7 +46,7 @@ export function forecastActiveTrip(model, vehicle) {
     .map((link) =>
       link.fromMeters > progressMeters
         ? link
-        : learnLink(similarTrips, { fromMeters: progressMeters, toMeters: link.toMeters }, dwell)
+        : learnPartialLink(similarTrips, link, { fromMeters: progressMeters, dwell })
     );
   const { estimates, arrivalMs } = estimateStops(model, {
     vehicleId,

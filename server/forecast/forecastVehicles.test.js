@@ -31,8 +31,8 @@ function getMinutesToCampus(pastVehicles, vehicle = startTrip()) {
 }
 
 // The true times over 3 km are 5 and 10 min. These include the early bias.
-const FAST = { metersPerSecond: 10, minutes: 4.5 };
-const SLOW = { metersPerSecond: 5, minutes: 9.2 };
+const FAST = { metersPerSecond: 10, minutes: 4.6 };
+const SLOW = { metersPerSecond: 5, minutes: 9.3 };
 
 describe('the travel time', () => {
   test("is the timetable's without history", () => {
@@ -42,6 +42,20 @@ describe('the travel time', () => {
 
   test.each([FAST, SLOW])('is learned from trips at $metersPerSecond m/s', (pace) => {
     expect(getMinutesToCampus(driveTrips(pace))).toBeCloseTo(pace.minutes, 1);
+  });
+
+  test('is learned from a single trip', () => {
+    expect(getMinutesToCampus(driveTrips({ ...SLOW, count: 1 }))).toBeCloseTo(SLOW.minutes, 1);
+  });
+
+  test("is Saturday's on the first Sunday", () => {
+    const weekdayTrips = driveTrips({ ...FAST, count: 10, startMs: NOW_MS - 3 * DAY_MS });
+    const saturdayTrips = driveTrips({ ...SLOW, startMs: NOW_MS - 2 * DAY_MS });
+    const vehicle = startTrip({ startMs: NOW_MS - DAY_MS });
+
+    const minutes = getMinutesToCampus([...weekdayTrips, ...saturdayTrips], vehicle);
+
+    expect(minutes).toBeCloseTo(SLOW.minutes, 0);
   });
 
   test.each([

@@ -1,6 +1,5 @@
-import { DAY_MS } from '@yau-lok/domain';
+import { countAtMost, DAY_MS } from '@yau-lok/domain';
 
-import { countAtMost } from './binarySearch.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 
 // Two weeks and a day keep two earlier days of each day type.

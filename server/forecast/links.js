@@ -3,6 +3,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { memoize } from '../memoize.js';
 import {
   getMeanAbsoluteDeviation,
+  getMedian,
   getQuantile,
   getWinsorizedMean,
   sortSamples,
@@ -11,10 +12,11 @@ import { STOP_RADIUS_METERS } from '../tracking/networkIndex.js';
 import { coversSpan, getCrossingTimeMs } from '../tracking/trajectory.js';
 
 // A link is the span { fromMeters, toMeters } from one arrival to the next, so it starts with a dwell.
-const MIN_SAMPLE_COUNT = 3;
-const MAX_DEVIATION_MS = 25 * SECOND_MS;
+// A centre below the median biases a link early in proportion to how much its durations vary.
+const WINSORIZATION = { quantile: 0.4, maxDeviation: 25 * SECOND_MS };
 const SAME_VEHICLE_FACTOR = 3;
 const MIN_HOLD_SAMPLE_COUNT = 8;
+const MAX_HOLD_DEVIATION_RATIO = 0.85;
 const FASTEST_QUANTILE = 0.1;
 const SHORTER_DWELL_FACTOR = 0.1;
 
@@ -43,8 +45,8 @@ function applyDwell(sample, dwell) {
     : { ...sample, value: exitedAtMs - leftAtMs, weight: weight * SHORTER_DWELL_FACTOR };
 }
 
-// Where early vehicles wait for the timetable, the clock time at the end of the link varies less
-// than the link's duration.
+// Where early vehicles wait for the timetable, the clock time at the end of the link varies much
+// less than the link's duration.
 function findHold(samples) {
   const offsets = samples
     .filter(({ nominalDepartureMs }) => nominalDepartureMs !== null)
@@ -54,37 +56,57 @@ function findHold(samples) {
     }));
   if (offsets.length < MIN_HOLD_SAMPLE_COUNT) return null;
   sortSamples(offsets);
-  if (getMeanAbsoluteDeviation(offsets) >= getMeanAbsoluteDeviation(samples)) return null;
+  const maxDeviationMs = MAX_HOLD_DEVIATION_RATIO * getMeanAbsoluteDeviation(samples);
+  if (getMeanAbsoluteDeviation(offsets) >= maxDeviationMs) return null;
   return {
-    exitOffsetMs: getWinsorizedMean(offsets, MAX_DEVIATION_MS),
+    exitOffsetMs: getWinsorizedMean(offsets, WINSORIZATION),
     minDurationMs: getQuantile(samples, FASTEST_QUANTILE),
     maxDurationMs: samples.at(-1).value,
   };
 }
 
 function computeDurationMs(samples, vehicleId) {
-  if (samples.length < MIN_SAMPLE_COUNT) return null;
+  if (samples.length === 0) return null;
   const vehicleSamples = samples.map(({ value, weight, trajectory }) => ({
     value,
     weight: trajectory.vehicleId === vehicleId ? weight * SAME_VEHICLE_FACTOR : weight,
   }));
-  return getWinsorizedMean(vehicleSamples, MAX_DEVIATION_MS);
+  return getWinsorizedMean(vehicleSamples, WINSORIZATION);
+}
+
+function listSamples(similarTrips, span) {
+  return similarTrips
+    .filter(({ trajectory }) => coversSpan(trajectory, span))
+    .map((trip) => toSample(trip, span));
+}
+
+function createLink({ fromMeters, toMeters }, samples, hold) {
+  return {
+    fromMeters,
+    toMeters,
+    hold,
+    spreadMs: samples.length > 0 ? getMedian(samples) - getQuantile(samples, FASTEST_QUANTILE) : 0,
+    getDurationMs: memoize((vehicleId) => computeDurationMs(samples, vehicleId)),
+  };
 }
 
 /**
  * Returns `span` with its timetable `hold`, if any, and `getDurationMs(vehicleId)`, which is null
- * with too little history. `dwell` is the span in which the vehicle stands, with its `durationMs`.
+ * without history. `spreadMs` is how much sooner than usual a fast trip completes it.
  */
-export function learnLink(similarTrips, span, dwell = null) {
-  const samples = similarTrips
-    .filter(({ trajectory }) => coversSpan(trajectory, span))
-    .map((trip) => toSample(trip, span))
-    .map((sample) => (dwell === null ? sample : applyDwell(sample, dwell)));
-  sortSamples(samples);
-  return {
-    fromMeters: span.fromMeters,
-    toMeters: span.toMeters,
-    hold: findHold(samples),
-    getDurationMs: memoize((vehicleId) => computeDurationMs(samples, vehicleId)),
-  };
+export function learnLink(similarTrips, span) {
+  const samples = sortSamples(listSamples(similarTrips, span));
+  return createLink(span, samples, findHold(samples));
+}
+
+/**
+ * Learns the part of `link` after `fromMeters`. `dwell` is the span in which the vehicle stands,
+ * with its `durationMs`, or null.
+ */
+export function learnPartialLink(similarTrips, link, { fromMeters, dwell }) {
+  const span = { fromMeters, toMeters: link.toMeters };
+  const samples = sortSamples(
+    listSamples(similarTrips, span).map((sample) => (dwell ? applyDwell(sample, dwell) : sample))
+  );
+  return createLink(span, samples, link.hold && findHold(samples));
 }

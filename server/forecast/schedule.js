@@ -1,6 +1,10 @@
-import { getCampusSecondsOfDay, HOUR_MS, listScheduledTrips, SECOND_MS } from '@yau-lok/domain';
-
-import { countAtMost } from './binarySearch.js';
+import {
+  countAtMost,
+  getCampusSecondsOfDay,
+  HOUR_MS,
+  listScheduledTrips,
+  SECOND_MS,
+} from '@yau-lok/domain';
 
 /** A longer interval between two departures is a break in service. */
 export const MAX_HEADWAY_MS = HOUR_MS;

@@ -8,7 +8,14 @@ const BASE_WEIGHT = 0.05;
 const TIME_OF_DAY_SCALE_MS = HOUR_MS;
 const RECENCY_SCALE_MS = HOUR_MS;
 const AGE_SCALE_MS = 10 * DAY_MS;
-const OTHER_DAY_TYPE_FACTOR = 0.25;
+const OTHER_DAY_TYPE_FACTOR = 0.15;
+const SATURDAY_HOLIDAY_FACTOR = 0.6;
+
+function getDayTypeFactor(firstDayType, secondDayType) {
+  if (firstDayType === secondDayType) return 1;
+  const hasWeekday = firstDayType === 'weekday' || secondDayType === 'weekday';
+  return hasWeekday ? OTHER_DAY_TYPE_FACTOR : SATURDAY_HOLIDAY_FACTOR;
+}
 
 function createWeightFunction(timetables, nowMs) {
   // Noon is on the same date even when the UTC offset changes overnight.
@@ -31,8 +38,7 @@ function createWeightFunction(timetables, nowMs) {
       BASE_WEIGHT +
       Math.exp(-Math.min(clockDistanceMs, DAY_MS - clockDistanceMs) / TIME_OF_DAY_SCALE_MS) +
       Math.exp(-ageMs / RECENCY_SCALE_MS);
-    const dayTypeFactor = dayType === now.dayType ? 1 : OTHER_DAY_TYPE_FACTOR;
-    return similarity * dayTypeFactor * Math.exp(-ageMs / AGE_SCALE_MS);
+    return similarity * getDayTypeFactor(dayType, now.dayType) * Math.exp(-ageMs / AGE_SCALE_MS);
   };
 }
 
@@ -42,13 +48,14 @@ function createWeightFunction(timetables, nowMs) {
  */
 export function selectSimilarTrips({ networkIndex, direction, trajectories, nowMs }) {
   const getWeight = createWeightFunction(networkIndex.timetables, nowMs);
+  // A typed array sorts several times faster than objects do.
+  const weights = new Float64Array(trajectories.map(getWeight));
+  const minWeight = weights.toSorted().at(-SIMILAR_TRIP_COUNT) ?? 0;
   return trajectories
-    .map((trajectory) => ({ trajectory, weight: getWeight(trajectory) }))
-    .sort((first, second) => second.weight - first.weight)
-    .slice(0, SIMILAR_TRIP_COUNT)
-    .map(({ trajectory, weight }) => ({
+    .filter((_, index) => weights[index] >= minWeight)
+    .map((trajectory) => ({
       trajectory,
-      weight,
+      weight: getWeight(trajectory),
       nominalDepartureMs: findNominalDepartureMs(networkIndex, direction, trajectory.departedAtMs),
     }));
 }

@@ -31,11 +31,11 @@ export function getMedian(samples) {
   return getQuantile(samples, 0.5);
 }
 
-/** Returns the mean after clamping each value to within `maxDeviation` of the median. */
-export function getWinsorizedMean(samples, maxDeviation) {
-  const median = getMedian(samples);
+/** Returns the mean after clamping each value to within `maxDeviation` of a quantile. */
+export function getWinsorizedMean(samples, { quantile, maxDeviation }) {
+  const center = getQuantile(samples, quantile);
   return getWeightedMean(samples, (value) =>
-    clamp(value, median - maxDeviation, median + maxDeviation)
+    clamp(value, center - maxDeviation, center + maxDeviation)
   );
 }
 

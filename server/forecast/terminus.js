@@ -8,7 +8,7 @@ export const DEPARTURE_QUANTILE = 0.25;
 const LATE_QUANTILE = 0.95;
 const MIN_SAMPLE_COUNT = 5;
 const MIN_OVERDUE_MARGIN_MS = MINUTE_MS;
-const PARKED_MARGIN_MS = 5 * MINUTE_MS;
+const PARKED_MARGIN_MS = MINUTE_MS;
 // 80% of departures at random times are within 0.4 headways of a nominal one. Half that is punctual.
 const PUNCTUALITY = { quantile: 0.8, maxHeadways: 0.2 };
 
