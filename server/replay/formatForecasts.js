@@ -12,23 +12,23 @@ export function* formatForecasts(network, steps) {
   const directions = network.routes.flatMap((route) => route.directions);
   const directionsById = indexBy(directions, ({ id }) => id);
   // A day has millions of rows, but few distinct ids and seconds.
-  const formatId = memoize((id) => stringify([[id]], { eof: false }));
+  const formatCell = memoize((id) => `${stringify([[id]], { eof: false })},`);
   const formatEpochSeconds = memoize(
-    (seconds) => new Date(seconds * SECOND_MS).toISOString(),
+    (seconds) => new Date(seconds * SECOND_MS).toISOString().replace('.000', ''),
     MAX_CACHED_SECONDS
   );
   const formatTime = (timeMs) => formatEpochSeconds(Math.round(timeMs / SECOND_MS));
 
   yield stringify([COLUMNS]);
   for (const { forecastAtMs, forecasts } of steps) {
-    const forecastAt = formatTime(forecastAtMs);
+    const forecastAtCell = `${formatTime(forecastAtMs)},`;
     let rows = '';
     for (const { vehicleId, directionId, estimates } of forecasts) {
       const { routeId, stopIds } = directionsById.get(directionId);
-      const tripCells = `${formatId(vehicleId)},${formatId(routeId)}`;
+      const tripCells = formatCell(vehicleId) + formatCell(routeId);
       for (const { stopIndex, estimatedAtMs } of estimates) {
-        const stopCell = formatId(stopIds[stopIndex]);
-        rows += `${tripCells},${stopCell},${forecastAt},${formatTime(estimatedAtMs)}\n`;
+        const stopCell = formatCell(stopIds[stopIndex]);
+        rows += `${tripCells}${stopCell}${forecastAtCell}${formatTime(estimatedAtMs)}\n`;
       }
     }
     yield rows;

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
@@ -10,10 +11,17 @@ import { validateRow } from '../import/validateRow.js';
 const MAX_FILE_MEGABYTES = 200;
 const MAX_LINE_COUNT = 2_000_000;
 
+// Without an offset, parseISO would use the system's time zone.
+const UTC_OFFSET_PATTERN = /:[\d.]+(Z|[+-]\d\d(:?\d\d)?)$/;
+const timeMsSchema = z
+  .string()
+  .transform((text) => (UTC_OFFSET_PATTERN.test(text) ? parseISO(text).getTime() : NaN))
+  .pipe(z.number('is not an ISO 8601 time with a UTC offset'));
+
 const REPORT_SCHEMA = z.object({
   vehicleId: fields.id,
   routeId: fields.id.optional(),
-  reportedAt: z.iso.datetime({ offset: true, error: 'is not an ISO 8601 time with a UTC offset' }),
+  reportedAt: timeMsSchema,
   lat: fields.latitude,
   lon: fields.longitude,
   heading: z.coerce.number('is not a number').optional(),
@@ -24,7 +32,7 @@ function toReport({ vehicleId, routeId = null, reportedAt, lat, lon, heading, ac
   return {
     vehicleId,
     routeId,
-    reportedAtMs: Date.parse(reportedAt),
+    reportedAtMs: reportedAt,
     lat,
     lon,
     // Trackers send -1 for an unknown heading.

@@ -51,7 +51,7 @@ describe('the replay command', () => {
       vehicleId: 'bus-1',
       routeId: '11M',
       stopId: 'hkust-north',
-      forecastAt: NOW,
+      forecastAt: '2027-01-11T02:02:00Z',
       estimatedAt: expect.stringMatching(/^2027-01-11T02:05:/),
     });
   });
@@ -79,6 +79,17 @@ test('accepts files that were joined with their headers', async () => {
   expect(options.log).toHaveBeenCalledWith(expect.stringContaining('Read 2 reports'));
 });
 
+test.each(['2027-01-11 10:02:00+08', '2027-01-11T10:02:00+0800', '2027-01-10T21:02:00.000-05:00'])(
+  'reads the time %s',
+  async (reportedAt) => {
+    const options = await writeReports([HEADER, ROW.replace(NOW, reportedAt)]);
+
+    await runReplay(options);
+
+    expect((await readOutput(options))[0].forecastAt).toBe('2027-01-11T02:02:00Z');
+  }
+);
+
 test('says which reports it discards for an unknown route', async () => {
   const options = await writeReports([HEADER, ROW, ROW.replace('11M', '99')]);
 
@@ -96,6 +107,7 @@ test.each([
     'reports.csv, row 2, column lat: "north"',
   ],
   ['a local time', [HEADER, ROW, ROW.replace('Z', '')], 'reports.csv, row 3, column reportedAt'],
+  ['30 February', [HEADER, ROW.replace('01-11', '02-30')], 'is not an ISO 8601 time'],
   ['reports of another network', [HEADER, ROW.replace('11M', '99')], 'No report has a routeId'],
 ])('names the cause for %s', async (_, lines, expectedMessage) => {
   await expect(runReplay(await writeReports(lines))).rejects.toThrow(expectedMessage);
