@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { createRouteLine, getPositionAlongLine, SECOND_MS } from '@yau-lok/domain';
 
 import { test } from './fixtures.js';
-import { runAdmin } from './support/campusDatabase.js';
+import { runAdmin } from '../../dev/runAdmin.js';
 import { readNetwork } from '../../server/db/network.js';
 import { NOW_MS } from '../fixtures/time.js';
 
@@ -11,7 +11,7 @@ const REPORT_INTERVAL_SECONDS = 10;
 
 /** Returns `driveFor(seconds)`, which reports a vehicle on 11M southwards from campus. */
 async function createTracker(app, database) {
-  const { stdout } = await runAdmin(database, 'add-vehicle', 'bus-1', '--route', '11M');
+  const { stdout } = await runAdmin(database.url, 'add-vehicle', 'bus-1', '--route', '11M');
   const token = stdout.trim().split('\n').at(-1);
   const { routes } = await readNetwork(database.pool);
   const { shape } = routes.flatMap((route) => route.directions).find(({ id }) => id === '11M_1');
