@@ -1,4 +1,4 @@
-// Hermes lacks Intl.PluralRules, and i18next reads it on import.
+// Hermes lacks Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
