@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { SPACING } from '../styles/tokens';
+import { IconCaption } from './IconCaption';
 
 const STYLES_BY_SOURCE = {
   estimated: { icon: 'access-point', color: 'primary' },
@@ -13,17 +10,5 @@ const STYLES_BY_SOURCE = {
 /** Says whether a time is "estimated" or "scheduled". */
 export function SourceBadge({ source }) {
   const { t } = useTranslation();
-  const { icon, color } = STYLES_BY_SOURCE[source];
-  return (
-    <View style={styles.badge}>
-      <Icon name={icon} size={13} color={color} />
-      <AppText variant="caption" color={color}>
-        {t(`arrivals.${source}`)}
-      </AppText>
-    </View>
-  );
+  return <IconCaption {...STYLES_BY_SOURCE[source]}>{t(`arrivals.${source}`)}</IconCaption>;
 }
-
-const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { SPACING } from '../styles/tokens';
+import { IconCaption } from './IconCaption';
 
 const STYLES_BY_KIND = {
   board: { icon: 'walk', color: 'onSurfaceVariant' },
@@ -14,17 +11,5 @@ const STYLES_BY_KIND = {
 /** Marks a stop of a ride. `kind` is "board", "alert" or "alight". */
 export function StopTag({ kind }) {
   const { t } = useTranslation();
-  const { icon, color } = STYLES_BY_KIND[kind];
-  return (
-    <View style={styles.tag}>
-      <Icon name={icon} size={14} color={color} />
-      <AppText variant="caption" color={color}>
-        {t(`trip.stopTags.${kind}`)}
-      </AppText>
-    </View>
-  );
+  return <IconCaption {...STYLES_BY_KIND[kind]}>{t(`trip.stopTags.${kind}`)}</IconCaption>;
 }
-
-const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});

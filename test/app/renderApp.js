@@ -15,7 +15,7 @@ const appStateListeners = new Set();
 const FLUSH_ROUND_COUNT = 3;
 
 /** Runs pending promises, effects and zero-delay timers without moving the clock. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
     await act(() => jest.advanceTimersByTimeAsync(0));
   }
