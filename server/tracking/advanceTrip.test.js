@@ -42,6 +42,15 @@ test.each([...campusIndex.directionsById.values()])(
   }
 );
 
+test('ends the trip of a vehicle that stands between the terminus and an earlier pass', () => {
+  // 11_1 passes within 10 m of its last stop 135 m before it gets there.
+  const vehicle = new ScriptedVehicle().driveAlong('11_1', { toMeters: 11_831, heading: null });
+
+  vehicle.standFor(3 * MINUTE_MS);
+
+  expect(vehicle.state.trip).toMatchObject({ directionId: '11_0', hasDeparted: false });
+});
+
 test('waits again after a manoeuvre that returns to the first stop', () => {
   const vehicle = new ScriptedVehicle().driveAlong('11M_0', { toMeters: 50 });
 

@@ -44,7 +44,8 @@ function matchFix({ networkIndex, route, state, fix }) {
   const { lat, lon, reportedAtMs } = fix;
   const motion = updateMotion(state.motion, fix);
   const isMoving = motion !== state.motion;
-  const observations = listObservations(route, fix, { isMoving });
+  const elapsedMs = reportedAtMs - (state.reportedAtMs ?? reportedAtMs);
+  const observations = listObservations(route, fix, { isMoving, elapsedMs });
   if (observations.length === 0) return matchOffRouteFix(route, state, fix);
   const candidates = updateCandidates({
     networkIndex,

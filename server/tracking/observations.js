@@ -1,4 +1,4 @@
-import { listProjections } from '@yau-lok/domain';
+import { listProjections, MINUTE_MS } from '@yau-lok/domain';
 
 import { STOP_RADIUS_METERS } from './networkIndex.js';
 
@@ -43,17 +43,14 @@ function getLocationCost({ stopProgressMeters }, progressMeters) {
  * Returns one { directionId, progressMeters, matchedAtMs, cost } for each pass of the route near
  * `fix`. The cost says how badly that pass explains the fix.
  */
-export function listObservations(route, fix, { isMoving }) {
+export function listObservations(route, fix, { isMoving, elapsedMs }) {
   const toleranceMeters = Math.max(ROAD_WIDTH_METERS, fix.accuracyMeters);
 
   function getCost(direction, { progressMeters, offsetMeters, heading }) {
-    // The fixes of a standing vehicle repeat one error, so they add no evidence.
-    if (!isMoving) return 0;
-    return (
-      offsetMeters / toleranceMeters +
-      getHeadingCost(fix.heading, heading) +
-      getLocationCost(direction, progressMeters)
-    );
+    const locationCost = getLocationCost(direction, progressMeters);
+    // The fixes of a standing vehicle repeat one error, so only the time that it stands is evidence.
+    if (!isMoving) return locationCost * Math.min(1, elapsedMs / MINUTE_MS);
+    return offsetMeters / toleranceMeters + getHeadingCost(fix.heading, heading) + locationCost;
   }
 
   return route.directions.flatMap((direction) =>
