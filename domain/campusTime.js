@@ -15,9 +15,14 @@ function getUtcOffsetMs({ utcOffsets }, timeMs) {
   return period.offsetMinutes * MINUTE_MS;
 }
 
+/** Returns the UTC calendar date at `timeMs`, as "yyyy-MM-dd". */
+export function getUtcDate(timeMs) {
+  return new Date(timeMs).toISOString().slice(0, 10);
+}
+
 /** Returns the campus calendar date at `timeMs`, as "yyyy-MM-dd". */
 export function getCampusDate(timetables, timeMs) {
-  return new Date(timeMs + getUtcOffsetMs(timetables, timeMs)).toISOString().slice(0, 10);
+  return getUtcDate(timeMs + getUtcOffsetMs(timetables, timeMs));
 }
 
 /** Returns the campus clock time at `timeMs`, as "HH:mm". */
@@ -28,6 +33,11 @@ export function formatCampusTime(timetables, timeMs) {
 /** Returns the campus clock time at `timeMs`, as seconds since midnight. */
 export function getCampusSecondsOfDay(timetables, timeMs) {
   return ((timeMs + getUtcOffsetMs(timetables, timeMs)) % DAY_MS) / SECOND_MS;
+}
+
+/** date-fns' startOfMinute uses the device's zone, and is an hour early when its summer time ends. */
+export function getMinuteStartMs(timeMs) {
+  return timeMs - (timeMs % MINUTE_MS);
 }
 
 /** Formats seconds since the start of a service date as "HH:mm". 24:15 becomes "00:15". */

@@ -1,4 +1,4 @@
-import { DAY_MS, getCampusDate } from './campusTime.js';
+import { DAY_MS, getCampusDate, getUtcDate } from './campusTime.js';
 
 // Dates are "yyyy-MM-dd" strings, so they compare chronologically and parse as UTC.
 const SUNDAY = 0;
@@ -12,7 +12,7 @@ export function getDayOfWeek(date) {
 }
 
 export function addCalendarDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Sundays and public holidays are "holiday", which overrides "saturday". */

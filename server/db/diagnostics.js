@@ -1,12 +1,8 @@
-import { DAY_MS } from '@yau-lok/domain';
+import { DAY_MS, getUtcDate } from '@yau-lok/domain';
 
 export const DIAGNOSTICS_RETENTION_DAYS = 90;
 // Any client can invent versions. Past this many in a day, new ones count as "other".
 const MAX_APP_VERSIONS_PER_DAY = 20;
-
-function formatUtcDate(timeMs) {
-  return new Date(timeMs).toISOString().slice(0, 10);
-}
 
 /** Adds one to the count of `event` on the UTC date of `nowMs`. */
 export async function countDiagnosticEvent(db, { name, detail, platform, appVersion }, nowMs) {
@@ -18,7 +14,7 @@ export async function countDiagnosticEvent(db, { name, detail, platform, appVers
      FROM diagnostic_counts WHERE utc_date = $1::date
      ON CONFLICT ON CONSTRAINT diagnostic_counts_pkey
      DO UPDATE SET event_count = diagnostic_counts.event_count + 1`,
-    [formatUtcDate(nowMs), name, detail, platform, appVersion, MAX_APP_VERSIONS_PER_DAY]
+    [getUtcDate(nowMs), name, detail, platform, appVersion, MAX_APP_VERSIONS_PER_DAY]
   );
 }
 
@@ -30,13 +26,13 @@ export async function summarizeDiagnostics(db, dayCount, nowMs) {
      FROM diagnostic_counts WHERE utc_date > $1
      GROUP BY name, detail, platform, app_version
      ORDER BY name, detail, platform, app_version`,
-    [formatUtcDate(nowMs - dayCount * DAY_MS)]
+    [getUtcDate(nowMs - dayCount * DAY_MS)]
   );
   return rows;
 }
 
 export async function pruneDiagnostics(db, nowMs) {
   await db.query('DELETE FROM diagnostic_counts WHERE utc_date <= $1', [
-    formatUtcDate(nowMs - DIAGNOSTICS_RETENTION_DAYS * DAY_MS),
+    getUtcDate(nowMs - DIAGNOSTICS_RETENTION_DAYS * DAY_MS),
   ]);
 }

@@ -1,4 +1,4 @@
-import { getTimetableStatus } from '@yau-lok/domain';
+import { getTimetableStatus, isAlertCurrent } from '@yau-lok/domain';
 
 import { buildLiveSnapshot } from '../snapshot/buildLiveSnapshot.js';
 
@@ -7,10 +7,6 @@ function groupByOwner(owners, records, ownerIdField) {
   const recordsById = new Map(owners.map((owner) => [owner.id, []]));
   for (const record of records) recordsById.get(record[ownerIdField]).push(record);
   return recordsById;
-}
-
-function isAlertCurrent({ startsAt, endsAt }, nowMs) {
-  return Date.parse(startsAt) <= nowMs && nowMs < Date.parse(endsAt);
 }
 
 function describeTimetable(timetables, nowMs) {

@@ -1,8 +1,6 @@
-import { getPositionAlongLine, MINUTE_MS } from '@yau-lok/domain';
+import { getPositionAlongLine, MAX_REPORT_AGE_MS } from '@yau-lok/domain';
 
 import { getNextStopIndex } from './networkIndex.js';
-
-const MAX_SILENCE_MS = 10 * MINUTE_MS;
 
 export function createVehicleState(vehicleId, route) {
   return {
@@ -27,7 +25,7 @@ export function markOffDuty(state) {
 export function isStateCurrent({ routesById }, state, nowMs) {
   return (
     routesById.get(state.routeId)?.geometryId === state.geometryId &&
-    nowMs - state.reportedAtMs <= MAX_SILENCE_MS
+    nowMs - state.reportedAtMs <= MAX_REPORT_AGE_MS
   );
 }
 

@@ -6,7 +6,8 @@ import {
 } from '@yau-lok/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-const SERVICE_WINDOW_MINUTES = 90;
+/** A longer wait is shown as a clock time. With no shorter one, a direction has no service. */
+export const MAX_COUNTDOWN_MINUTES = 90;
 
 export function getWaitMinutes(timeMs, nowMs) {
   return differenceInMinutes(timeMs, nowMs, { roundingMethod: 'ceil' });
@@ -19,7 +20,7 @@ function getTimeDisplay(arrival, timetables, nowMs) {
   const source = arrival.estimatedAt ? 'estimated' : 'scheduled';
   const { isLastTrip } = arrival;
   if (waitMinutes <= 0) return { kind: 'arriving', source, isLastTrip };
-  if (waitMinutes <= SERVICE_WINDOW_MINUTES) {
+  if (waitMinutes <= MAX_COUNTDOWN_MINUTES) {
     return { kind: 'countdown', waitMinutes, source, isLastTrip };
   }
   return { kind: 'clock', clockTime: formatCampusTime(timetables, timeMs), source, isLastTrip };

@@ -1,12 +1,11 @@
 import {
   formatCampusTime,
+  getMinuteStartMs,
   getScheduledTimeMs,
   listScheduledTrips,
   listTripsOnDate,
 } from '@yau-lok/domain';
 import { secondsInMinute } from 'date-fns/constants';
-
-import { getMinuteStartMs } from '../state/clock';
 
 // A departure is one trip at one visit: { serviceDate, timeMs, clockTime, headwayMinutes }.
 // `headwayMinutes` is null for a trip that runs at a fixed time.

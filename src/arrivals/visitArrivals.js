@@ -1,8 +1,7 @@
-import { computeScheduledArrivals, listScheduledTrips } from '@yau-lok/domain';
+import { computeScheduledArrivals, getMinuteStartMs, listScheduledTrips } from '@yau-lok/domain';
 
 import { getArrivalsDisplay } from './arrivalDisplay';
 import { isRecordOfVisit } from './stopVisits';
-import { getMinuteStartMs } from '../state/clock';
 
 // More than are shown, so that a cached list stays full as arrivals pass during its minute.
 const CACHED_ARRIVAL_COUNT = 6;

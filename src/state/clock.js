@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
+import { SECOND_MS } from '@yau-lok/domain';
 import { atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 import * as v from 'valibot';
@@ -26,11 +26,6 @@ export const nowAtom = atom((get) => get(deviceTimeAtom) + get(clockOffsetAtom))
 
 export function getNowMs(store) {
   return Date.now() + store.get(clockOffsetAtom);
-}
-
-/** date-fns' startOfMinute uses the phone's zone, and is an hour early when its summer time ends. */
-export function getMinuteStartMs(timeMs) {
-  return timeMs - (timeMs % MINUTE_MS);
 }
 
 export function toDeviceTimeMs(store, correctedTimeMs) {

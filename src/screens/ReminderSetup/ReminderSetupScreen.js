@@ -15,6 +15,7 @@ import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TitleBar } from '../../components/TitleBar';
 import { useNetwork } from '../../hooks/useNetwork';
+import { findReminder } from '../../reminders/reminderLists';
 import { favouriteStopsAtom } from '../../state/favourites';
 import { networkAtom } from '../../state/network';
 import { remindersAtom } from '../../state/reminders';
@@ -25,7 +26,7 @@ function createDefaultForm(store, type = 'arrival') {
 }
 
 function createInitialForm(store, params) {
-  const reminder = store.get(remindersAtom).find(({ id }) => id === params.reminderId);
+  const reminder = findReminder(store.get(remindersAtom), params.reminderId);
   if (reminder) return createFormFromReminder(reminder, params.isCopy);
   return params.stopId ? createForm(params) : createDefaultForm(store);
 }

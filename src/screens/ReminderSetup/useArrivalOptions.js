@@ -1,3 +1,4 @@
+import { getMinuteStartMs } from '@yau-lok/domain';
 import { useMemo, useState } from 'react';
 
 import { getArrivalOptions } from './arrivalOptions';
@@ -7,7 +8,6 @@ import { useIsSkeletonVisible } from '../../components/ArrivalTimes/useIsSkeleto
 import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { isWalkMinutesValid, MIN_WALK_MINUTES } from '../../reminders/drafts';
-import { getMinuteStartMs } from '../../state/clock';
 
 const LATER_PAGE_SIZE = 5;
 const MAX_SCHEDULED_COUNT = 200;

@@ -1,4 +1,3 @@
-import { getCampusDate } from '@yau-lok/domain';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,15 +14,15 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SectionHeading } from '../../components/SectionHeading';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useToday } from '../../hooks/useToday';
 import { activeRemindersAtom, pastRemindersAtom } from '../../state/trip';
 
 export function RemindersScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const network = useNetwork();
-  const today = useClockValue((nowMs) => getCampusDate(network.timetables, nowMs));
+  const today = useToday();
   const getSummary = (fields) => summarizeReminder({ i18n, network, today, ...fields });
   const activeReminders = useAtomValue(activeRemindersAtom);
   const pastReminders = useAtomValue(pastRemindersAtom);

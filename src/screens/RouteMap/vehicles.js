@@ -1,9 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
+import { MAX_REPORT_AGE_MS, MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
 
 import { isRecordOfVisit } from '../../arrivals/stopVisits';
 
 const MAX_FRESH_AGE_MS = 120 * SECOND_MS;
-const MAX_VISIBLE_AGE_MS = 10 * MINUTE_MS;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 
 /**
@@ -12,7 +11,7 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
  */
 export function getVehicleAge({ reportedAt }, nowMs) {
   const ageMs = Math.max(0, nowMs - Date.parse(reportedAt));
-  if (ageMs > MAX_VISIBLE_AGE_MS) return null;
+  if (ageMs > MAX_REPORT_AGE_MS) return null;
   if (ageMs > MAX_FRESH_AGE_MS) {
     return { isStale: true, unit: 'minutes', count: Math.floor(ageMs / MINUTE_MS) };
   }

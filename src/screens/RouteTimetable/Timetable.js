@@ -1,4 +1,4 @@
-import { getCampusDate, getDayType } from '@yau-lok/domain';
+import { getDayType } from '@yau-lok/domain';
 import { useState } from 'react';
 
 import { DepartureRow } from './DepartureRow';
@@ -7,14 +7,14 @@ import { listDepartureRows } from './departureRows';
 import { findServiceDate } from './serviceDate';
 import { listDepartures } from '../../arrivals/departures';
 import { ListScreen } from '../../components/ListScreen';
-import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useNextDeparture } from '../../hooks/useNextDeparture';
+import { useToday } from '../../hooks/useToday';
 
 export function Timetable({ header, visit }) {
   const { timetables } = useNetwork();
   const nextDeparture = useNextDeparture(visit);
-  const today = useClockValue((nowMs) => getCampusDate(timetables, nowMs));
+  const today = useToday();
   const [chosenDayType, setChosenDayType] = useState(null);
   const [expansionsByKey, setExpansionsByKey] = useState({});
   // Just after midnight, the next departure can still belong to yesterday's timetable.

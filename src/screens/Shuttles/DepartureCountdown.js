@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getWaitMinutes } from '../../arrivals/arrivalDisplay';
+import { getWaitMinutes, MAX_COUNTDOWN_MINUTES } from '../../arrivals/arrivalDisplay';
 import { AppText } from '../../components/AppText';
 import { useClockValue } from '../../hooks/useClockValue';
-
-// Beyond this, the marked clock time is easier to read than a count of minutes.
-const MAX_COUNTDOWN_MINUTES = 90;
 
 export function DepartureCountdown({ departureMs }) {
   const { t } = useTranslation();

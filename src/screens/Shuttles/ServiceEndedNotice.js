@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { findFirstDeparture } from './shuttleCalendar';
 import { useDescribeDay } from './useDescribeDay';
-import { useToday } from './useToday';
 import { AppText } from '../../components/AppText';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useToday } from '../../hooks/useToday';
 import { SPACING } from '../../styles/tokens';
 
 /** Says when a shuttle with the name and origin of `service` next leaves, on any day type. */

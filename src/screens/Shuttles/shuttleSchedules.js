@@ -2,13 +2,13 @@ import {
   formatCampusTime,
   getCampusDate,
   getDayType,
+  getMinuteStartMs,
   getServiceDateStartMs,
   listAdjacentServiceDates,
   SECOND_MS,
 } from '@yau-lok/domain';
 
 import { findDateOfDayType, isShuttleActive, parseDeparture } from './shuttleCalendar';
-import { getMinuteStartMs } from '../../state/clock';
 
 /**
  * Returns one service's schedule on `date`, as { service, departures, nextDepartureMs, hasEnded }.

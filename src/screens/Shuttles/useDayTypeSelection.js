@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { getCurrentDayType } from './shuttleSchedules';
-import { useToday } from './useToday';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useNetwork } from '../../hooks/useNetwork';
+import { useToday } from '../../hooks/useToday';
 
 /**
  * The tab can stay mounted for days, so a rider's selection lasts until midnight, and then

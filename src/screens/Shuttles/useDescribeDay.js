@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@yau-lok/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from './useToday';
+import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../locales/dates';
 
 /** Returns `describeDay(date)`, which gives "today", "tomorrow" or "on Monday 18 January". */

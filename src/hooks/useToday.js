@@ -1,7 +1,7 @@
 import { getCampusDate } from '@yau-lok/domain';
 
-import { useClockValue } from '../../hooks/useClockValue';
-import { useNetwork } from '../../hooks/useNetwork';
+import { useClockValue } from './useClockValue';
+import { useNetwork } from './useNetwork';
 
 /** Returns the campus date, as "yyyy-MM-dd". */
 export function useToday() {

@@ -1,0 +1,3 @@
+export function isAlertCurrent({ startsAt, endsAt }, nowMs) {
+  return Date.parse(startsAt) <= nowMs && nowMs < Date.parse(endsAt);
+}
