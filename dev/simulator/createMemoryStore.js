@@ -1,5 +1,5 @@
 import { addTripToHistory, createHistory } from '../../server/forecast/history.js';
-import { applyReport } from '../../server/snapshot/applyReport.js';
+import { applyReport } from '../../server/reports/applyReport.js';
 import { indexNetwork } from '../../server/tracking/networkIndex.js';
 
 /** Applies reports as the server does, but keeps the states and the history in memory. */
@@ -8,6 +8,7 @@ export function createMemoryStore(network) {
   const history = createHistory();
   const statesByVehicleId = new Map();
 
+  /** Returns the trips that `report` completes. */
   function addReport(report) {
     const { vehicleId, routeId } = report;
     const { state, completedTrips } = applyReport({
@@ -20,6 +21,7 @@ export function createMemoryStore(network) {
     });
     if (state !== null) statesByVehicleId.set(vehicleId, state);
     for (const trip of completedTrips) addTripToHistory(history, trip);
+    return completedTrips;
   }
 
   function getSnapshotInputs(nowMs) {

@@ -1,4 +1,4 @@
-import { access, constants, stat } from 'node:fs/promises';
+import { access, constants, readFile, stat } from 'node:fs/promises';
 
 import { ImportError } from './ImportError.js';
 
@@ -26,4 +26,10 @@ export function assertSizeLimit({ fileName, sizeBytes, limitMegabytes, limitName
   if (sizeBytes <= limitMegabytes * MEGABYTE_BYTES) return;
   const cause = `exceeds the ${limitName} limit of ${limitMegabytes} MB (${sizeBytes} bytes)`;
   throw new ImportError([{ fileName, cause }]);
+}
+
+/** Returns the bytes at `path`. Throws an ImportError if it is unreadable or over the limit. */
+export async function readInputFile(path, limitMegabytes) {
+  assertSizeLimit({ fileName: path, sizeBytes: await getFileSizeBytes(path), limitMegabytes });
+  return readFile(path);
 }

@@ -4,19 +4,19 @@ import { createFeedPoller } from './createFeedPoller.js';
 import { indexBy, serializeKey } from '../collections.js';
 import { startPeriodicTask } from '../concurrency.js';
 
-const DEFAULT_INTERVAL_MS = 15 * SECOND_MS;
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
 const TRIP_KEY_FIELDS = ['tripId', 'departureMs', 'isExtra'];
 
 /**
  * Polls each of `urls` in its own loop, so that a slow feed delays no other. Log entries identify a
  * feed by `feedIndex`, its index in `urls`. The other options are those of `createFeedPoller`.
  */
-export function startFeedPolling({ urls, logger, intervalMs = DEFAULT_INTERVAL_MS, ...options }) {
+export function startFeedPolling({ urls, logger, ...options }) {
   const pollers = urls.map((url, feedIndex) =>
     createFeedPoller({ ...options, url, logger: logger.child({ feedIndex }) })
   );
   const stopFunctions = pollers.map((poller) =>
-    startPeriodicTask(poller.pollFeed, intervalMs, { runsImmediately: true })
+    startPeriodicTask(poller.pollFeed, POLL_INTERVAL_MS, { runsImmediately: true })
   );
 
   // A trip that is repeated, in one feed or in two, counts once.

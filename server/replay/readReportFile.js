@@ -1,10 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
 import { assertNoProblems, ImportError } from '../import/ImportError.js';
 import { fields } from '../import/gtfs/fieldSchemas.js';
-import { assertSizeLimit, getFileSizeBytes } from '../import/inputFiles.js';
+import { readInputFile } from '../import/inputFiles.js';
 import { parseSheet } from '../import/parseSheet.js';
 import { validateRow } from '../import/validateRow.js';
 
@@ -43,9 +42,7 @@ function toReport({ vehicleId, routeId = null, reportedAt, lat, lon, heading, ac
 
 /** Reads a CSV file of reports. Throws an ImportError that names the first bad row. */
 export async function readReportFile(path) {
-  const sizeBytes = await getFileSizeBytes(path);
-  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_FILE_MEGABYTES });
-  const [header, ...rows] = parseSheet(path, await readFile(path), {
+  const [header, ...rows] = parseSheet(path, await readInputFile(path, MAX_FILE_MEGABYTES), {
     schema: REPORT_SCHEMA,
     maxLineCount: MAX_LINE_COUNT,
   });

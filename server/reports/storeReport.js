@@ -1,6 +1,6 @@
+import { applyReport } from './applyReport.js';
 import { insertCompletedTrip } from '../db/completedTrips.js';
 import { lockRouteStates, saveVehicleState } from '../db/vehicleStates.js';
-import { applyReport } from '../snapshot/applyReport.js';
 
 /**
  * Applies a report to the stored states, within the transaction of `client`.

@@ -5,7 +5,7 @@ import { findNominalDepartureMs } from '../forecast/schedule.js';
  * Positions cannot tell apart the patterns that share a first stop until their roads fork. Returns
  * the one whose departure is nearest to `timeMs`, or `directionId` itself if none is nearer.
  */
-export function selectPatternId(networkIndex, directionId, timeMs) {
+function selectPatternId(networkIndex, directionId, timeMs) {
   const { directionsById } = networkIndex;
 
   function getDeviationMs(id) {

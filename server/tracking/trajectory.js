@@ -4,7 +4,7 @@ import { STEP_METERS } from './trip.js';
 
 /** Converts a trip to the form that `getCrossingTimeMs` reads in constant time. */
 export function toTrajectory(trip) {
-  const { id, vehicleId, directionId, hasDeparted, layoverStartedAtMs, departedAtMs } = trip;
+  const { id, vehicleId, directionId, layoverStartedAtMs, departedAtMs } = trip;
   const { startMeters, startedAtMs, progressMeters, endedAtMs, stepSeconds } = trip;
   const elapsedSeconds = new Float32Array(stepSeconds.length + 2);
   stepSeconds.forEach((seconds, index) => {
@@ -17,7 +17,6 @@ export function toTrajectory(trip) {
     id,
     vehicleId,
     directionId,
-    hasDeparted,
     layoverStartedAtMs,
     departedAtMs,
     startMeters,

@@ -1,8 +1,6 @@
-import { readFile } from 'node:fs/promises';
-
 import { unescapeCell } from './cellEscaping.js';
 import { assertNoProblems } from '../ImportError.js';
-import { assertSizeLimit, getFileSizeBytes } from '../inputFiles.js';
+import { readInputFile } from '../inputFiles.js';
 import { parseSheet } from '../parseSheet.js';
 import { listDuplicateProblems, quoteValue, validateRow } from '../validateRow.js';
 
@@ -15,9 +13,7 @@ const MAX_LINE_COUNT = 10_000;
  */
 export async function readContentFile(path, format, keyColumns) {
   const { schema, columnAliases, completeRow = (row) => row } = format;
-  const sizeBytes = await getFileSizeBytes(path);
-  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_FILE_MEGABYTES });
-  const bytes = await readFile(path);
+  const bytes = await readInputFile(path, MAX_FILE_MEGABYTES);
   const [header, ...sheetRows] = parseSheet(path, bytes, {
     schema,
     columnAliases,

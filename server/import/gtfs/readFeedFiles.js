@@ -7,7 +7,7 @@ import yauzl from 'yauzl';
 
 import { listUnique } from '../../collections.js';
 import { ImportError } from '../ImportError.js';
-import { assertSizeLimit, getFileSizeBytes, statInputPath } from '../inputFiles.js';
+import { assertSizeLimit, getFileSizeBytes, readInputFile, statInputPath } from '../inputFiles.js';
 
 const MAX_ZIP_MEGABYTES = 16;
 const MAX_UNZIPPED_MEGABYTES = 32;
@@ -17,10 +17,9 @@ export async function readFeedFiles(path, fileNames) {
   const stats = await statInputPath(path);
   if (stats.isDirectory()) return readEntries(path, await listDirectoryEntries(path, fileNames));
 
-  const sizeBytes = await getFileSizeBytes(path);
-  assertSizeLimit({ fileName: path, sizeBytes, limitMegabytes: MAX_ZIP_MEGABYTES });
+  const zipBytes = await readInputFile(path, MAX_ZIP_MEGABYTES);
   try {
-    return await readEntries(path, await listZipEntries(path, fileNames));
+    return await readEntries(path, await listZipEntries(path, zipBytes, fileNames));
   } catch (error) {
     if (error instanceof ImportError) throw error;
     const cause = `is neither a directory nor a valid zip file (${error.message})`;
@@ -51,8 +50,8 @@ async function listDirectoryEntries(directory, fileNames) {
   );
 }
 
-async function listZipEntries(path, fileNames) {
-  const zipFile = await promisify(yauzl.fromBuffer)(await readFile(path));
+async function listZipEntries(path, zipBytes, fileNames) {
+  const zipFile = await promisify(yauzl.fromBuffer)(zipBytes);
   const openReadStream = promisify(zipFile.openReadStream.bind(zipFile));
   const entries = [];
   for await (const [entry] of on(zipFile, 'entry', { close: ['end'] })) {

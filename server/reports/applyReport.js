@@ -1,4 +1,4 @@
-import { advanceClaim, completeClaim } from './claims.js';
+import { advanceClaim, completeClaim } from '../snapshot/claims.js';
 import { matchReport } from '../tracking/matchReport.js';
 
 function updateClaims({ networkIndex, previousState, trip, completedTrips, otherStates }) {
