@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
 
-export const ADMIN_PATH = fileURLToPath(new URL('../server/cli/admin.js', import.meta.url));
+import { resolveProjectPath } from './paths.js';
+
+export const ADMIN_PATH = resolveProjectPath('server/cli/admin.js');
 
 /** Runs an admin command in its own process, and resolves to { exitCode, stdout, stderr }. */
 export function runAdmin(databaseUrl, ...args) {

@@ -1,20 +1,19 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@yau-lok/domain';
-import { fileURLToPath } from 'node:url';
 
 import { evaluateScenario } from './evaluateScenario.js';
 import { generateLoopTraces } from './generateLoopTraces.js';
 import { buildLoopNetwork } from './loopNetwork.js';
 import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
 import { formatNumber, printTable } from '../bench/report.js';
+import { CAMPUS_FEED_PATH } from '../paths.js';
 import { generateJams } from '../simulator/generateJams.js';
 
-const FEED_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
 const TUESDAY_MS = Date.parse('2027-01-12T05:00:00+08:00');
 const EVENING_PEAK_MS = TUESDAY_MS + 12.5 * HOUR_MS;
 const COARSE_INTERVAL_MS = 30 * SECOND_MS;
 
 const period = { fromMs: TUESDAY_MS, toMs: TUESDAY_MS + DAY_MS, historyMs: DAY_MS, seed: 7 };
-const campus = { ...period, network: await readGtfsFeed(FEED_PATH) };
+const campus = { ...period, network: await readGtfsFeed(CAMPUS_FEED_PATH) };
 const loop = {
   ...period,
   network: buildLoopNetwork(),

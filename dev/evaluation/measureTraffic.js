@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@yau-lok/domain';
-import { fileURLToPath } from 'node:url';
 
 import { evaluateTraffic } from './evaluateTraffic.js';
 import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
+import { getPercentile } from '../bench/report.js';
+import { CAMPUS_FEED_PATH } from '../paths.js';
 import { generateJams } from '../simulator/generateJams.js';
 
-const GTFS_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
 const FROM_MS = Date.parse('2027-01-12T06:00:00+08:00');
 const TO_MS = FROM_MS + 16 * HOUR_MS;
 const SCENARIOS = [
@@ -14,11 +14,8 @@ const SCENARIOS = [
 ];
 
 function formatDurations(durationsMs) {
-  const seconds = durationsMs
-    .map((durationMs) => Math.round(durationMs / SECOND_MS))
-    .sort((first, second) => first - second);
-  const getQuantile = (fraction) => seconds[Math.floor(fraction * seconds.length)];
-  return `median ${getQuantile(0.5)} s, 90th percentile ${getQuantile(0.9)} s`;
+  const getSeconds = (percent) => Math.round(getPercentile(durationsMs, percent) / SECOND_MS);
+  return `median ${getSeconds(50)} s, 90th percentile ${getSeconds(90)} s`;
 }
 
 function formatShare(levels, expectedLevel) {
@@ -40,7 +37,7 @@ function summarizeEvaluation({ jamResults, otherLevels }) {
   };
 }
 
-const network = await readGtfsFeed(GTFS_PATH);
+const network = await readGtfsFeed(CAMPUS_FEED_PATH);
 for (const { name, historyMs, seed } of SCENARIOS) {
   const options = { network, fromMs: FROM_MS, toMs: TO_MS, seed };
   console.log(name);

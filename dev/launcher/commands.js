@@ -1,7 +1,4 @@
-import { fileURLToPath } from 'node:url';
-
-const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
-const PREVIEW_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+import { PREVIEW_DIRECTORY, PROJECT_DIRECTORY } from '../paths.js';
 
 // Without these, Expo CLI calls Expo's servers at start and fails when there is no network.
 const EXPO_OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -13,15 +10,15 @@ export function listCommands(config) {
     {
       name: 'api',
       command: 'node server/index.js',
-      cwd: ROOT_DIRECTORY,
+      cwd: PROJECT_DIRECTORY,
       // While Metro is bundling, a healthy database can exceed the default timeout.
       env: { DATABASE_URL: databaseUrl, DATABASE_TIMEOUT_MS: '30000' },
     },
-    { name: 'simulator', command: 'node dev/simulator/index.js', cwd: ROOT_DIRECTORY },
+    { name: 'simulator', command: 'node dev/simulator/index.js', cwd: PROJECT_DIRECTORY },
     {
       name: 'metro',
       command: `expo start --port ${metroPort}`,
-      cwd: ROOT_DIRECTORY,
+      cwd: PROJECT_DIRECTORY,
       env: {
         ...EXPO_OFFLINE_ENV,
         EXPO_PUBLIC_API_URL: phoneApiUrl,

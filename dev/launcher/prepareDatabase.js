@@ -1,22 +1,10 @@
-import { fileURLToPath } from 'node:url';
-
 import { applyMigrations } from '../../server/db/migrations.js';
 import { replaceNetwork } from '../../server/db/network.js';
 import { withTransaction } from '../../server/db/pool.js';
 import { importContent } from '../../server/import/content/importContent.js';
 import { CONTENT_RESOURCES } from '../../server/import/content/resources.js';
 import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
-
-const GTFS_PATH = 'data/gtfs';
-const CONTENT_PATHS = {
-  links: 'data/links.csv',
-  shuttles: 'dev/content/sample-shuttles.csv',
-  alerts: 'dev/content/sample-alerts.csv',
-};
-
-function resolveProjectPath(path) {
-  return fileURLToPath(new URL(`../../${path}`, import.meta.url));
-}
+import { CAMPUS_FEED_PATH, CONTENT_PATHS } from '../paths.js';
 
 /**
  * Migrates the database of `pool`, then replaces its network, links, shuttles and alerts with the
@@ -24,11 +12,10 @@ function resolveProjectPath(path) {
  */
 export async function prepareDatabase(pool, nowMs) {
   await applyMigrations(pool);
-  const network = await readGtfsFeed(resolveProjectPath(GTFS_PATH));
+  const network = await readGtfsFeed(CAMPUS_FEED_PATH);
   await withTransaction(pool, (client) => replaceNetwork(client, network));
   for (const resource of CONTENT_RESOURCES) {
-    const path = resolveProjectPath(CONTENT_PATHS[resource.name]);
-    await importContent({ pool, resource, path, nowMs });
+    await importContent({ pool, resource, path: CONTENT_PATHS[resource.name], nowMs });
   }
   return network;
 }

@@ -2,11 +2,10 @@ import { jest } from '@jest/globals';
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { runReplay } from './runReplay.js';
+import { CAMPUS_FEED_PATH, resolveProjectPath } from '../../dev/paths.js';
 import { NOW_MS } from '../../test/fixtures/time.js';
-import { CAMPUS_FEED_PATH } from '../../test/server/campus.js';
 import { setUpProcesses } from '../../test/server/processes.js';
 import { locateOnLine } from '../../test/server/scriptedFleet.js';
 import { setUpTemporaryFiles } from '../../test/server/temporaryFiles.js';
@@ -14,7 +13,7 @@ import { setUpTemporaryFiles } from '../../test/server/temporaryFiles.js';
 const { writeDirectory } = setUpTemporaryFiles();
 const { startProcess } = setUpProcesses();
 
-const COMMAND_PATH = fileURLToPath(new URL('../cli/replay.js', import.meta.url));
+const COMMAND_PATH = resolveProjectPath('server/cli/replay.js');
 const NOW = new Date(NOW_MS).toISOString();
 const HEADER = 'vehicleId,routeId,reportedAt,lat,lon,heading,speed';
 const { lat, lon, heading } = locateOnLine('11M_0', 2000);

@@ -3,11 +3,11 @@ import { execFile } from 'node:child_process';
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import plist from 'plist';
 
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+import { PROJECT_DIRECTORY } from '../../dev/paths.js';
+
 const CONFIG_PATHS = ['app.config.js', 'package.json', 'assets', 'plugins'];
 const PREBUILD_TIMEOUT_MS = 300_000;
 

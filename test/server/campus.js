@@ -1,11 +1,10 @@
 import { getPositionAlongLine, createRouteLine, MINUTE_MS, SECOND_MS } from '@yau-lok/domain';
-import { fileURLToPath } from 'node:url';
 
+import { CAMPUS_FEED_PATH } from '../../dev/paths.js';
 import { generateTraces } from '../../dev/simulator/generateTraces.js';
 import { readGtfsFeed } from '../../server/import/gtfs/readGtfsFeed.js';
 import { NOW_MS } from '../fixtures/time.js';
 
-export const CAMPUS_FEED_PATH = fileURLToPath(new URL('../../data/gtfs', import.meta.url));
 export const campusNetwork = await readGtfsFeed(CAMPUS_FEED_PATH);
 
 function getRoute(routeId) {

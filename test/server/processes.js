@@ -3,12 +3,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 
 import { createApiClient } from './apiClient.js';
 import { SERVER_ENV } from './serverEnvironment.js';
+import { resolveProjectPath } from '../../dev/paths.js';
 
-export const SERVER_PATH = fileURLToPath(new URL('../../server/index.js', import.meta.url));
+export const SERVER_PATH = resolveProjectPath('server/index.js');
 
 /** Returns functions that start Node processes, and registers a Jest hook that kills them. */
 export function setUpProcesses() {

@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 
-import { CAMPUS_FEED_PATH, campusNetwork, getPositionOn11M } from './campus.js';
+import { campusNetwork, getPositionOn11M } from './campus.js';
 import { setUpProcesses } from './processes.js';
 import { setUpTestServers } from './testServers.js';
 import { waitUntil } from './waitUntil.js';
+import { CAMPUS_FEED_PATH } from '../../dev/paths.js';
 import { ADMIN_PATH } from '../../dev/runAdmin.js';
 
 const POSITION = getPositionOn11M(1500);

@@ -5,7 +5,9 @@ import { readFile } from 'node:fs/promises';
 import { alertsResource } from './alertsResource.js';
 import { exportContent } from './exportContent.js';
 import { linksResource } from './linksResource.js';
+import { CONTENT_RESOURCES } from './resources.js';
 import { shuttlesResource } from './shuttlesResource.js';
+import { CONTENT_PATHS } from '../../../dev/paths.js';
 import { SHUTTLES_HEADER, setUpContentImporter } from '../../../test/server/contentFiles.js';
 
 const { importCsv, getPool } = setUpContentImporter();
@@ -15,15 +17,14 @@ async function reimportExport(resource) {
   return [...new Set(changes.map((change) => change.type))];
 }
 
-test.each([
-  ['dev/content/sample-shuttles.csv', shuttlesResource],
-  ['dev/content/sample-alerts.csv', alertsResource],
-  ['data/links.csv', linksResource],
-])('the export of %s imports back unchanged', async (path, resource) => {
-  await importCsv(resource, await readFile(new URL(`../../../${path}`, import.meta.url)));
+test.each(CONTENT_RESOURCES)(
+  'the export of the sample $name imports back unchanged',
+  async (resource) => {
+    await importCsv(resource, await readFile(CONTENT_PATHS[resource.name]));
 
-  expect(await reimportExport(resource)).toEqual(['unchanged']);
-});
+    expect(await reimportExport(resource)).toEqual(['unchanged']);
+  }
+);
 
 test('the export of an alert written with SQL imports back unchanged', async () => {
   await getPool().query(`

@@ -4,7 +4,8 @@ import { cp, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { readGtfsFeed } from './readGtfsFeed.js';
-import { CAMPUS_FEED_PATH, campusNetwork } from '../../../test/server/campus.js';
+import { CAMPUS_FEED_PATH } from '../../../dev/paths.js';
+import { campusNetwork } from '../../../test/server/campus.js';
 import {
   SHAPES_HEADER,
   STOP_TIMES_HEADER,
