@@ -35,7 +35,7 @@ export function getCampusSecondsOfDay(timetables, timeMs) {
   return ((timeMs + getUtcOffsetMs(timetables, timeMs)) % DAY_MS) / SECOND_MS;
 }
 
-/** date-fns' startOfMinute uses the device's zone, and is an hour early when its summer time ends. */
+/** date-fns' startOfMinute uses the device's zone, and is an hour early when summer time ends. */
 export function getMinuteStartMs(timeMs) {
   return timeMs - (timeMs % MINUTE_MS);
 }

@@ -33,7 +33,7 @@ function findLastDeparture(networkIndex, direction, trajectories) {
   return { departedAtMs, nominalMs: findNominalDepartureMs(networkIndex, direction, departedAtMs) };
 }
 
-/** Gathers what history, timetable and the vehicles under way say about a direction at `nowMs`. */
+/** Returns a direction's forecast inputs at `nowMs`, from history, timetable and active trips. */
 export function buildDirectionModel({
   networkIndex,
   history,

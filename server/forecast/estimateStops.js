@@ -4,8 +4,8 @@ import { applyJam } from './conditions.js';
 import { getScheduledDurationMs } from './schedule.js';
 import { clamp } from './statistics.js';
 
-// A vehicle that comes before its estimate is a missed one, so estimates are biased early. The bias
-// grows like the standard deviation of a sum of independent delays, and vanishes near the stop.
+// Riders miss a vehicle that comes before its estimate, so estimates are biased early. The bias
+// grows like the standard deviation of a sum of independent delays, and is 0 near the stop.
 const BIAS_PER_ROOT_SECOND = 2.3;
 const BIAS_OFFSET_SECONDS = 15;
 

@@ -8,7 +8,7 @@ import { memoize } from '../memoize.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
 
-// From further out, the timetable says as much about a departure as the vehicle does.
+// Further from the terminus, a position predicts the departure no better than the timetable.
 const MAX_INBOUND_MS = 20 * MINUTE_MS;
 // A waiting vehicle that no report has matched for this long has driven away from the terminus.
 const MAX_UNMATCHED_MS = 2 * MINUTE_MS;

@@ -116,7 +116,7 @@ test('gives no estimate for a vehicle that is silent for 11 min', () => {
   expect(forecastFleet([startTrip().pauseReports(11 * MINUTE_MS)])).toEqual([]);
 });
 
-test('lets the estimates of a silent vehicle pass, in place of arriving for minutes', () => {
+test('does not advance the overdue estimates of a silent vehicle', () => {
   expect(getMinutesToCampus([], startTrip().pauseReports(9 * MINUTE_MS))).toBeLessThan(-2);
 });
 

@@ -33,8 +33,8 @@ function toSample({ trajectory, weight, nominalDepartureMs }, { fromMeters, toMe
   return { value, weight, trajectory, exitedAtMs, nominalDepartureMs };
 }
 
-// Times the sample from when its trip had stood as long as this vehicle. One that had already left
-// by then says less.
+// Measures the sample from the time at which its trip had stood for `dwell.durationMs`. A trip that
+// had left by then gets less weight.
 function applyDwell(sample, dwell) {
   const { trajectory, exitedAtMs, weight } = sample;
   if (!coversSpan(trajectory, dwell)) return sample;

@@ -43,7 +43,7 @@ function createWeightFunction(timetables, nowMs) {
 }
 
 /**
- * Returns the past trips that say most about a trip at `nowMs`, as { trajectory, weight,
+ * Returns the past trips that best predict a trip at `nowMs`, as { trajectory, weight,
  * nominalDepartureMs }: the latest ones, and those at the same time on the same type of day.
  */
 export function selectSimilarTrips({ networkIndex, direction, trajectories, nowMs }) {

@@ -2,10 +2,10 @@ import { getTimetableStatus, isAlertCurrent } from '@yau-lok/domain';
 
 import { buildLiveSnapshot } from '../snapshot/buildLiveSnapshot.js';
 
-// Every owner gets an entry, so that a known id without records is not a 404.
-function groupByOwner(owners, records, ownerIdField) {
-  const recordsById = new Map(owners.map((owner) => [owner.id, []]));
-  for (const record of records) recordsById.get(record[ownerIdField]).push(record);
+// Every stop or route gets an entry, so that a known id without records is not a 404.
+function groupByParent(parents, records, parentIdField) {
+  const recordsById = new Map(parents.map((parent) => [parent.id, []]));
+  for (const record of records) recordsById.get(record[parentIdField]).push(record);
   return recordsById;
 }
 
@@ -30,9 +30,9 @@ export function buildSnapshot({ storedData, tripUpdates, nowMs }) {
     shuttles,
     links,
     alerts: alerts.filter((alert) => isAlertCurrent(alert, nowMs)),
-    arrivalsByStopId: groupByOwner(network.stops, arrivals, 'stopId'),
-    arrivalsByRouteId: groupByOwner(network.routes, arrivals, 'routeId'),
-    vehiclesByRouteId: groupByOwner(network.routes, live.vehicles, 'routeId'),
-    trafficByRouteId: groupByOwner(network.routes, live.traffic, 'routeId'),
+    arrivalsByStopId: groupByParent(network.stops, arrivals, 'stopId'),
+    arrivalsByRouteId: groupByParent(network.routes, arrivals, 'routeId'),
+    vehiclesByRouteId: groupByParent(network.routes, live.vehicles, 'routeId'),
+    trafficByRouteId: groupByParent(network.routes, live.traffic, 'routeId'),
   };
 }

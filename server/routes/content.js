@@ -37,7 +37,7 @@ export function createContentRouter({ getSnapshot }) {
       sendCacheableJson(request, response, getSnapshot().links);
     })
     .get('/alerts', (request, response) => {
-      // Every screen polls this and corrects its clock from Date, which a cached copy would falsify.
+      // The app polls this on every screen and corrects its clock from Date, so it is not cacheable.
       sendSnapshotJson(request, response, getSnapshot().alerts);
     });
 }

@@ -17,7 +17,7 @@ function ratePass(pass, getUsualTravelTimeMs) {
 }
 
 // The evidence is the last vehicle to enter and complete the section, and those that entered after
-// it. A vehicle that it overtook was standing for its own reasons.
+// it. A vehicle that it overtook was not held up by traffic.
 function selectEvidence(passes) {
   const latestFirst = passes.toSorted((first, second) => second.enteredAtMs - first.enteredAtMs);
   const completeIndex = latestFirst.findIndex((pass) => pass.isComplete);

@@ -3,14 +3,14 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { getNextLineStartMeters } from './routeDistance.js';
 import { createRecording, createTrip, extendTrip } from './trip.js';
 
-const PULL_AWAY_METERS_PER_SECOND = 4;
+const MIN_DEPARTURE_SPEED_METERS_PER_SECOND = 4;
 
 // Many trackers are silent while they stand, so a vehicle that stood is taken to have left as late
 // as it plausibly could. Otherwise its speed between two reports is taken as constant.
 function createInterpolator(trip, { progressMeters, timeMs, wasStanding }) {
   const averageMsPerMeter = (timeMs - trip.endedAtMs) / (progressMeters - trip.progressMeters);
   const msPerMeter = wasStanding
-    ? Math.min(averageMsPerMeter, SECOND_MS / PULL_AWAY_METERS_PER_SECOND)
+    ? Math.min(averageMsPerMeter, SECOND_MS / MIN_DEPARTURE_SPEED_METERS_PER_SECOND)
     : averageMsPerMeter;
   return (meters) => Math.round(timeMs - (progressMeters - meters) * msPerMeter);
 }

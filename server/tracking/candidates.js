@@ -19,7 +19,7 @@ const MISMATCH_METERS_PER_COST = 20;
 const BEND_METERS_PER_SECOND = 4;
 // The jitter of a standing vehicle would otherwise add up against the candidate that moves with it.
 const JITTER_METERS = 40;
-const MIN_RIVAL_METERS = 300;
+const MIN_AMBIGUOUS_DISTANCE_METERS = 300;
 
 /** Returns the cost of the cheapest path from any of `candidates` to `observation`. */
 function getPathCost({ networkIndex, candidates, isMoving }, observation) {
@@ -67,12 +67,12 @@ export function listLikelyCandidates(candidates) {
 }
 
 /**
- * Tells whether candidates disagree on where the vehicle is. Directions that do not connect
- * are variants of one another: they can tie for a whole trip, so the first of them stands.
+ * Tells whether candidates disagree on where the vehicle is. Directions that do not connect are
+ * stop patterns on the same road. Their costs can tie for a whole trip, so they do not count.
  */
 export function isAmbiguous(networkIndex, [best, ...others]) {
   return others.some((other) => {
     const distanceMeters = Math.abs(getRouteDistanceMeters(networkIndex, best, other));
-    return Number.isFinite(distanceMeters) && distanceMeters > MIN_RIVAL_METERS;
+    return Number.isFinite(distanceMeters) && distanceMeters > MIN_AMBIGUOUS_DISTANCE_METERS;
   });
 }

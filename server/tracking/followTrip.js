@@ -9,13 +9,13 @@ import {
 } from './routeDistance.js';
 import { createTrip, getCurrentStepMs } from './trip.js';
 
-// A record is interpolated across a shorter gap or detour, and across a silent dwell.
+// A trip's times are interpolated across a shorter gap or detour, and across a silent dwell.
 const MAX_UNOBSERVED_MS = 2.5 * MINUTE_MS;
 const MAX_METERS_AFTER_DWELL = 400;
 // Drivers skip a block when nobody needs its stop. That is part of the travel time riders see.
 const MAX_SHORTCUT_METERS = 1000;
 const MIN_STANDSTILL_MS = MINUTE_MS;
-// A shorter record is more likely to be a wrong match than a trip.
+// An interrupted trip that is shorter than this is probably a wrong match.
 const MIN_RECORDED_METERS = 500;
 // A fix without a heading may be from a standing vehicle whose position has drifted this far.
 const DRIFT_METERS = 30;
@@ -82,7 +82,7 @@ export function followTrip({ networkIndex, state, candidates, fix }) {
   const isDecided =
     matches.length === likelyCandidates.length && !isAmbiguous(networkIndex, matches);
   if (trip === null) {
-    // Most vehicles sign on at a first stop, even if the other direction passes it too.
+    // Most vehicles start reporting at a first stop, even if the other direction passes it too.
     const firstStopMatch = matches.find((match) => isAtFirstStop(networkIndex, match));
     const start = firstStopMatch ?? (isDecided ? matches[0] : null);
     return { trip: start ? restartTrip(networkIndex, state, start) : null, completedTrips: [] };

@@ -22,7 +22,7 @@ describe('on the campus spur of 11_0, whose tip is at 4,219 m', () => {
   test.each([
     ['in', 4000],
     ['out', 4500],
-  ])('tells the way %s from the other', (_, toMeters) => {
+  ])('matches a vehicle on the way %s to that pass', (_, toMeters) => {
     const vehicle = new ScriptedVehicle().driveAlong('11_0', { toMeters, heading: null });
 
     expect(vehicle.state.trip.progressMeters).toBe(toMeters);

@@ -24,7 +24,8 @@ function measureDirection(direction) {
   };
 }
 
-// The transfer is negative for a loop whose shape runs past its terminus and overlaps itself.
+// `transferMeters` is the distance from the end of a line to the start of the next one. It is
+// negative for a loop whose shape runs past its terminus and overlaps itself.
 function closeLoop({ id, line, stopProgressMeters }) {
   const [firstMeters, lastMeters] = [stopProgressMeters[0], stopProgressMeters.at(-1)];
   const gapMeters = getDistanceMeters(

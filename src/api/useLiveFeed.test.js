@@ -173,7 +173,7 @@ describe('a feed error', () => {
     expect(screen.getByText('estimated')).toBeOnTheScreen();
   });
 
-  test('gives way to the Offline banner', async () => {
+  test('is replaced by the Offline banner', async () => {
     const { adapters } = await renderHome({ failure: 'serverError' });
 
     await applyChange(() => adapters.connectivity.setValue(false));
