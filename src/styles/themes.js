@@ -69,12 +69,6 @@ function createTheme(paperTheme, palette) {
       ...paperTheme.colors,
       ...SHARED_PALETTE,
       ...palette,
-      // Paper draws menus at level 2 and dialogs at level 3.
-      elevation: {
-        ...paperTheme.colors.elevation,
-        level2: palette.surfaceRaised,
-        level3: palette.surface,
-      },
     },
   };
 }

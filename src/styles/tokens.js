@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { tile: 12, card: 18, panel: 24, pill: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const COMPACT_WINDOW_WIDTH = 360;

@@ -1,9 +1,7 @@
+import { isAlertCurrent } from '@yau-lok/domain';
+
 export function isNetworkWide(alert) {
   return alert.routeIds.length === 0;
-}
-
-function isCurrent({ startsAt, endsAt }, nowMs) {
-  return Date.parse(startsAt) <= nowMs && nowMs < Date.parse(endsAt);
 }
 
 function affectsRoutes(alert, routeIds) {
@@ -16,7 +14,8 @@ function affectsRoutes(alert, routeIds) {
  */
 export function listCurrentAlerts({ alerts, routeIds, nowMs }) {
   return alerts
-    .filter((alert) => isCurrent(alert, nowMs) && (!routeIds || affectsRoutes(alert, routeIds)))
+    .filter((alert) => isAlertCurrent(alert, nowMs))
+    .filter((alert) => !routeIds || affectsRoutes(alert, routeIds))
     .sort(
       (first, second) =>
         Number(isNetworkWide(second)) - Number(isNetworkWide(first)) ||

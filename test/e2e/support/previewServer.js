@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../../dev');
+import { PREVIEW_DIRECTORY } from '../../../dev/paths.js';
+
 const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
 /** Exports the browser preview and serves it on a free port. */
