@@ -1,9 +1,9 @@
-import { isTimetableExpired } from '@yau-lok/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
 import { getBannerStatus } from '../arrivals/bannerStatus';
 import { useClockValue } from '../hooks/useClockValue';
+import { useIsTimetableExpired } from '../hooks/useIsTimetableExpired';
 import { useNetwork } from '../hooks/useNetwork';
 
 const ICONS_BY_STATUS = {
@@ -18,9 +18,7 @@ export function StatusBanner({ feed, isFullBleed }) {
   const { t } = useTranslation();
   const { timetables } = useNetwork();
   const status = useClockValue((nowMs) => getBannerStatus(feed, timetables, nowMs));
-  const hasNoTimes = useClockValue(
-    (nowMs) => feed.status !== 'live' && isTimetableExpired(timetables, nowMs)
-  );
+  const hasNoTimes = useIsTimetableExpired() && feed.status !== 'live';
   if (!status) return null;
   return (
     <Banner

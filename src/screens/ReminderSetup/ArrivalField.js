@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Skeleton } from '../../components/Skeleton';
 import { StatusBanner } from '../../components/StatusBanner';
+import { useIsTimetableExpired } from '../../hooks/useIsTimetableExpired';
 import { SPACING } from '../../styles/tokens';
 
 function ArrivalListSkeleton() {
@@ -27,12 +28,13 @@ function ArrivalListSkeleton() {
 
 function ArrivalList({ label, options, onChange }) {
   const { t } = useTranslation();
+  const isExpired = useIsTimetableExpired();
   if (options.isLoading) return <ArrivalListSkeleton />;
   if (options.arrivals.length === 0) {
     return (
       <Card>
         <AppText color="onSurfaceVariant" style={styles.row}>
-          {t('reminderSetup.noTimes')}
+          {t(isExpired ? 'timetable.expiredDescription' : 'reminderSetup.noTimes')}
         </AppText>
       </Card>
     );

@@ -30,6 +30,12 @@ test('keeps the chosen vehicle selected when its estimate moves', async () => {
   expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/^10:15/);
 });
 
+test('does not deny the service once the timetable is out of date', async () => {
+  await launchArrivalSetup({ nowMs: Date.parse('2099-01-05T10:00:00+08:00'), responses: {} });
+
+  expect(screen.getByText(/^The route may still be running/)).toBeOnTheScreen();
+});
+
 test('adds timetable times on request', async () => {
   await launchArrivalSetup();
 

@@ -1,4 +1,3 @@
-import { isTimetableExpired } from '@yau-lok/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Timetable } from './Timetable';
@@ -8,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ServiceAlerts } from '../../components/ServiceAlerts/ServiceAlerts';
 import { TitleBar } from '../../components/TitleBar';
 import { UnknownRouteScreen } from '../../components/UnknownRouteScreen';
-import { useClockValue } from '../../hooks/useClockValue';
+import { useIsTimetableExpired } from '../../hooks/useIsTimetableExpired';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useRouteVisit } from '../../hooks/useRouteVisit';
 
@@ -17,7 +16,7 @@ export function RouteTimetableScreen({ route: { params } }) {
   const { t } = useTranslation();
   const network = useNetwork();
   const visit = useRouteVisit(params);
-  const isExpired = useClockValue((nowMs) => isTimetableExpired(network.timetables, nowMs));
+  const isExpired = useIsTimetableExpired();
   if (!visit) return <UnknownRouteScreen />;
 
   const header = <TitleBar title={t('timetable.title')} />;

@@ -35,8 +35,8 @@ export const scenes = [
   createLeaveScene('loading', { failure: 'timeout' }, [waitForText('reminderSetup.walkingTime')]),
   createLeaveScene('offline', { failure: 'offline' }, [waitForTimes]),
   createLeaveScene('last-trip', { nowMs: Date.parse('2027-01-11T23:52:00+08:00') }, [waitForTimes]),
-  createLeaveScene('no-times', { nowMs: Date.parse('2028-01-10T10:00:00+08:00') }, [
-    waitForText('reminderSetup.noTimes'),
+  createLeaveScene('timetable-expired', { nowMs: Date.parse('2028-01-10T10:00:00+08:00') }, [
+    waitForText('timetable.expiredDescription'),
   ]),
   createLeaveScene('too-close', {}, [
     pressRadio(0),
