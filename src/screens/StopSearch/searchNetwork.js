@@ -4,15 +4,20 @@ import { LANGUAGES, localizeField } from '../../locales/languages';
 const WORD_PATTERN = /\p{Script=Han}|[a-z0-9]+/gu;
 const IGNORED_CHARACTERS = /[\u0300-\u036f'’]/g;
 const NO_MATCH = -1;
+// Each pattern is replaced in both names and queries, so that riders' wording matches the feed's.
+const SYNONYMS = [
+  [/邨/g, '村'],
+  [/閘|[港地]鐵站?/g, '站'],
+  [/\bmtr( station)?\b/g, 'station'],
+  [/ gate\b/g, ''],
+];
 
 /** Splits `text` into words, without case, accents, punctuation or full-width forms. */
 function splitWords(text) {
-  const normalizedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '')
-    // Estates are written with 邨, which riders commonly type as 村.
-    .replaceAll('邨', '村');
+  const normalizedText = SYNONYMS.reduce(
+    (currentText, [pattern, replacement]) => currentText.replace(pattern, replacement),
+    text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '')
+  );
   return normalizedText.match(WORD_PATTERN) ?? [];
 }
 

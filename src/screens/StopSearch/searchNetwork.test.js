@@ -20,6 +20,10 @@ test.each([
   ['Chinese with half-width brackets', '大學(南站)', 'HKUST (South)'],
   ['a Chinese abbreviation', '科大', 'HKUST (North)'],
   ['村 for 邨', '坪石村', 'Ping Shek Estate'],
+  ['"gate"', 'north gate', 'HKUST (North)'],
+  ['閘 for a campus gate', '南閘', 'HKUST (South)'],
+  ['"MTR" for a station', 'hang hau mtr', 'Hang Hau Station'],
+  ['地鐵站 for a station', '坑口地鐵站', 'Hang Hau Station'],
   ['a route number and a name', '792m pak s', 'Pak Sha Wan'],
 ])('finds a stop typed with %s', (_, text, expectedName) => {
   expect(searchStopNames(text)[0]).toBe(expectedName);
