@@ -5,7 +5,7 @@ import { SPACING } from '../styles/tokens';
 
 export function ScreenTitle({ children }) {
   return (
-    <AppText role="heading" variant="largeTitle" style={styles.title}>
+    <AppText role="heading" aria-level={1} variant="largeTitle" style={styles.title}>
       {children}
     </AppText>
   );
