@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getTimeLabel } from '../../arrivals/arrivalText';
+import { SPACING } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { SourceBadge } from '../SourceBadge';
 
@@ -11,7 +12,7 @@ function TimeFigure({ time }) {
   const color = isEstimated ? 'onSurface' : 'onSurfaceVariant';
   if (time.kind === 'countdown') {
     return (
-      <AppText variant="figure" color={color} isTabular>
+      <AppText variant="figure" color={color} isTabular style={styles.countdown}>
         {time.waitMinutes}
         <AppText isInline color={color}>
           {` ${t('common.minutesUnit')}`}
@@ -46,6 +47,8 @@ export function ArrivalTime({ visit, time, style }) {
 }
 
 const styles = StyleSheet.create({
+  // At large text, this is the only space before the next time.
+  countdown: { paddingRight: SPACING.sm },
   // Puts the smaller text on the baseline of the figures beside it.
   word: { paddingTop: 5, paddingBottom: 4 },
 });
