@@ -17,8 +17,10 @@ test('starring HKUST (North) puts its counting-down estimates on Home', async ({
   await starNorthGate(app);
   const lastEstimate = app.page.getByLabel(ESTIMATE_LABEL).last();
   const [, waitMinutes] = (await lastEstimate.getAttribute('aria-label')).match(ESTIMATE_LABEL);
-  // With further responses held back, only the clock can change the wait.
-  await app.page.route('**/arrivals', () => {});
+  // With the same records in every response, only the clock can change the wait.
+  const response = await fetch(`${app.server.url}/stops/hkust-north/arrivals`);
+  const json = await response.json();
+  await app.page.route('**/arrivals', (route) => route.fulfill({ json }));
 
   await app.setTime(NOW_MS + MINUTE_MS);
 
