@@ -26,7 +26,7 @@ async function startServices({ config, pools, getNowMs, logger }) {
   let feeds = null;
   const getTripUpdates = () => feeds?.getTripUpdates() ?? [];
   const store = await createSnapshotStore({ pools, getTripUpdates, getNowMs, logger });
-  const { getSnapshot, refresh } = store;
+  const { getSnapshot, refreshSnapshot } = store;
 
   const { trustedProxies } = config;
   const app = createApp({ pools, getSnapshot, getNowMs, trustedProxies, logger });
@@ -39,10 +39,10 @@ async function startServices({ config, pools, getNowMs, logger }) {
     );
   const urls = config.realtimeUrls;
   feeds = startFeedPolling({ urls, getNetworkIndex, ingestReport, getNowMs, logger });
-  const stopRefreshing = startPeriodicTask(refresh, REFRESH_INTERVAL_MS);
+  const stopRefreshing = startPeriodicTask(refreshSnapshot, REFRESH_INTERVAL_MS);
   const stopPruning = startPeriodicTask(pruneRows, PRUNE_INTERVAL_MS);
 
-  async function stop() {
+  async function stopServices() {
     await Promise.all([drainHttpServer(httpServer), feeds.stop(), stopRefreshing(), stopPruning()]);
     await closePools(pools);
     logger.info('Stopped');
@@ -55,7 +55,7 @@ async function startServices({ config, pools, getNowMs, logger }) {
     logger.warn({ timetable }, 'Import a current feed: npm run admin -- import-gtfs <path>');
   }
   const url = formatUrl({ protocol: 'http', hostname: config.host ?? '127.0.0.1', port });
-  return { url, refresh, stop };
+  return { url, refresh: refreshSnapshot, stop: stopServices };
 }
 
 /**

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 
 import { applyJam } from './conditions.js';
 import { getScheduledDurationMs } from './schedule.js';
-import { clamp } from './statistics.js';
+import { clampValue } from './statistics.js';
 
 // Riders miss a vehicle that comes before its estimate, so estimates are biased early. The bias
 // grows like the standard deviation of a sum of independent delays, and is 0 near the stop.
@@ -19,7 +19,7 @@ function getExitTimeMs({ model, trip, link, stopIndex, enteredAtMs }) {
   if (link.hold !== null && trip.nominalMs !== null) {
     const { exitOffsetMs, minDurationMs, maxDurationMs } = link.hold;
     const durationMs = trip.nominalMs + exitOffsetMs - enteredAtMs;
-    return enteredAtMs + clamp(durationMs, minDurationMs, maxDurationMs);
+    return enteredAtMs + clampValue(durationMs, minDurationMs, maxDurationMs);
   }
   const { direction, stopOffsetsSeconds, timetableFactor, leadersByLink } = model;
   const usualMs =

@@ -1,4 +1,4 @@
-export function clamp(value, min, max) {
+export function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -35,7 +35,7 @@ export function getMedian(samples) {
 export function getWinsorizedMean(samples, { quantile, maxDeviation }) {
   const center = getQuantile(samples, quantile);
   return getWeightedMean(samples, (value) =>
-    clamp(value, center - maxDeviation, center + maxDeviation)
+    clampValue(value, center - maxDeviation, center + maxDeviation)
   );
 }
 

@@ -25,9 +25,9 @@ export function startFeedPolling({ urls, logger, ...options }) {
     return [...indexBy(tripUpdates, (update) => serializeKey(update, TRIP_KEY_FIELDS)).values()];
   }
 
-  async function stop() {
+  async function stopPolling() {
     await Promise.all(stopFunctions.map((stopPolling) => stopPolling()));
   }
 
-  return { getTripUpdates, stop };
+  return { getTripUpdates, stop: stopPolling };
 }

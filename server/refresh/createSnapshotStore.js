@@ -4,8 +4,8 @@ import { coalesceCalls } from '../concurrency.js';
 import { describeFailure } from '../db/errors.js';
 
 /**
- * Reads the first snapshot, and returns { getSnapshot, refresh }. `refresh` never rejects: after a
- * failure, riders are served from the last successful read and `snapshot.isStale` is true.
+ * Reads the first snapshot, and returns { getSnapshot, refreshSnapshot }. A refresh never rejects:
+ * after a failure, riders are served from the last successful read and `snapshot.isStale` is true.
  */
 export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, logger }) {
   const readDatabase = createDatabaseReader({ bulkPool: pools.bulk, getNowMs });
@@ -16,7 +16,7 @@ export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, log
     return buildSnapshot({ storedData, tripUpdates: getTripUpdates(), nowMs: getNowMs() });
   }
 
-  async function refresh() {
+  async function refreshSnapshot() {
     let failure = null;
     try {
       storedData = await readDatabase(pools.refresh);
@@ -37,5 +37,5 @@ export async function createSnapshotStore({ pools, getTripUpdates, getNowMs, log
     snapshot = { ...nextSnapshot, isStale: failure !== null };
   }
 
-  return { getSnapshot: () => snapshot, refresh: coalesceCalls(refresh) };
+  return { getSnapshot: () => snapshot, refreshSnapshot: coalesceCalls(refreshSnapshot) };
 }

@@ -17,14 +17,14 @@ export function createFakeNotifications({
   let tapListener = null;
   let launchTapId = null;
 
-  function fire(id) {
+  function fireNotification(id) {
     delivered.push(pending.get(id));
     pending.delete(id);
   }
 
   function deliverDue() {
     for (const { id, at } of pending.values()) {
-      if (at.getTime() + deliveryDelayMs <= Date.now()) fire(id);
+      if (at.getTime() + deliveryDelayMs <= Date.now()) fireNotification(id);
     }
   }
 
@@ -42,7 +42,7 @@ export function createFakeNotifications({
     }),
     schedule: jest.fn(async (id, at, text) => {
       getPending().set(id, { id, at, ...text });
-      if (at.getTime() <= Date.now()) fire(id);
+      if (at.getTime() <= Date.now()) fireNotification(id);
     }),
     cancel: jest.fn(async (id) => {
       getPending().delete(id);
@@ -66,7 +66,7 @@ export function createFakeNotifications({
       deliverDue();
       return delivered;
     },
-    fire,
+    fire: fireNotification,
     /** A tap while the app is closed reaches it at its next launch. */
     tap(id) {
       if (tapListener) tapListener(id);

@@ -33,18 +33,18 @@ export async function startDatabaseProxy(databaseUrl) {
   const { port } = server.address();
 
   /** Closes every connection and refuses new ones, like a stopped server. */
-  async function stop() {
+  async function stopProxy() {
     const closing = new Promise((resolve) => server.close(resolve));
     for (const socket of sockets) socket.destroy();
     await closing;
   }
 
   /** Keeps connections open and drops their data, like a network partition. */
-  function hang() {
+  function pauseForwarding() {
     isHanging = true;
   }
 
-  async function recover() {
+  async function restartProxy() {
     isHanging = false;
     if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
   }
@@ -53,5 +53,11 @@ export async function startDatabaseProxy(databaseUrl) {
   url.host = `127.0.0.1:${port}`;
   url.searchParams.delete('host');
   url.searchParams.delete('port');
-  return { url: url.href, stop, hang, recover, getConnectionCount: () => connectionCount };
+  return {
+    url: url.href,
+    stop: stopProxy,
+    hang: pauseForwarding,
+    recover: restartProxy,
+    getConnectionCount: () => connectionCount,
+  };
 }

@@ -13,10 +13,10 @@ export async function createTestDatabase({ isMigrated = true } = {}) {
   await pool.query(`ALTER DATABASE ${name} SET synchronous_commit = off`);
   if (isMigrated) await applyMigrations(pool);
 
-  async function drop() {
+  async function dropTestDatabase() {
     await pool.end();
     await dropDatabase(name);
   }
 
-  return { url, pool, drop };
+  return { url, pool, drop: dropTestDatabase };
 }
