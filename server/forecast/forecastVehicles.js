@@ -4,7 +4,7 @@ import { planDepartures } from './departures.js';
 import { buildDirectionModel } from './directionModel.js';
 import { forecastActiveTrip, forecastPlannedTrip } from './forecastTrips.js';
 import { groupBy } from '../collections.js';
-import { memoize } from '../memoize.js';
+import { memoizeFunction } from '../memoizeFunction.js';
 import { toTrajectory } from '../tracking/trajectory.js';
 import { isOnDuty } from '../tracking/vehicleState.js';
 
@@ -42,7 +42,7 @@ function toInboundVehicle({ directionsById }, { forecast, arrivalMs }, nowMs) {
 function createModelLookup({ networkIndex, history, nowMs }, activeVehicles) {
   const trajectories = activeVehicles.map(({ trajectory }) => trajectory);
   const trajectoriesByDirectionId = groupBy(trajectories, ({ directionId }) => directionId);
-  return memoize((directionId) => {
+  return memoizeFunction((directionId) => {
     const direction = networkIndex.directionsById.get(directionId);
     const activeTrajectories = trajectoriesByDirectionId.get(directionId) ?? [];
     return buildDirectionModel({ networkIndex, history, direction, activeTrajectories, nowMs });

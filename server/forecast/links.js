@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@yau-lok/domain';
 
-import { memoize } from '../memoize.js';
+import { memoizeFunction } from '../memoizeFunction.js';
 import {
   getMeanAbsoluteDeviation,
   getMedian,
@@ -86,7 +86,7 @@ function createLink({ fromMeters, toMeters }, samples, hold) {
     toMeters,
     hold,
     spreadMs: samples.length > 0 ? getMedian(samples) - getQuantile(samples, FASTEST_QUANTILE) : 0,
-    getDurationMs: memoize((vehicleId) => computeDurationMs(samples, vehicleId)),
+    getDurationMs: memoizeFunction((vehicleId) => computeDurationMs(samples, vehicleId)),
   };
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS, getCampusDate, getDayType, HOUR_MS } from '@yau-lok/domain';
 
-import { memoize } from '../memoize.js';
+import { memoizeFunction } from '../memoizeFunction.js';
 import { findNominalDepartureMs, getCampusMidnightMs } from './schedule.js';
 
 const SIMILAR_TRIP_COUNT = 24;
@@ -19,7 +19,7 @@ function getDayTypeFactor(firstDayType, secondDayType) {
 
 function createWeightFunction(timetables, nowMs) {
   // Noon is on the same date even when the UTC offset changes overnight.
-  const getDayTypeAt = memoize((midnightMs) =>
+  const getDayTypeAt = memoizeFunction((midnightMs) =>
     getDayType(timetables, getCampusDate(timetables, midnightMs + DAY_MS / 2))
   );
 

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@yau-lok/domain';
 import { stringify } from 'csv-stringify/sync';
 
 import { indexBy } from '../collections.js';
-import { memoize } from '../memoize.js';
+import { memoizeFunction } from '../memoizeFunction.js';
 
 const COLUMNS = ['vehicleId', 'routeId', 'stopId', 'forecastAt', 'estimatedAt'];
 const MAX_CACHED_SECONDS = 20_000;
@@ -12,8 +12,8 @@ export function* formatForecasts(network, steps) {
   const directions = network.routes.flatMap((route) => route.directions);
   const directionsById = indexBy(directions, ({ id }) => id);
   // A day has millions of rows, but few distinct ids and seconds.
-  const formatCell = memoize((id) => `${stringify([[id]], { eof: false })},`);
-  const formatEpochSeconds = memoize(
+  const formatCell = memoizeFunction((id) => `${stringify([[id]], { eof: false })},`);
+  const formatEpochSeconds = memoizeFunction(
     (seconds) => new Date(seconds * SECOND_MS).toISOString().replace('.000', ''),
     MAX_CACHED_SECONDS
   );

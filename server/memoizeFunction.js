@@ -1,5 +1,5 @@
 /** Caches a function of one argument. The cache is emptied when it reaches `maxSize` entries. */
-export function memoize(compute, maxSize = Infinity) {
+export function memoizeFunction(compute, maxSize = Infinity) {
   const cache = new Map();
   return (key) => {
     const cached = cache.get(key);
