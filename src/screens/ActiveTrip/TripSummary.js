@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ProgressBar } from '../../components/ProgressBar';
 import { getDistanceParts } from '../../reminders/reminderText';
 import { RADIUS, SPACING } from '../../styles/tokens';
 
@@ -19,23 +20,6 @@ function Figure({ value, unit, caption, label, color }) {
         {unit && <AppText color={color}>{unit}</AppText>}
       </View>
       <AppText color={color}>{caption}</AppText>
-    </View>
-  );
-}
-
-function ProgressTrack({ fraction, color }) {
-  const { t } = useTranslation();
-  const percentage = Math.round(100 * fraction);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('trip.progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: Color(color).alpha(TRACK_OPACITY).string() }]}>
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: color }]} />
     </View>
   );
 }
@@ -68,7 +52,12 @@ export function TripSummary({ route, alightStopName, progress }) {
           color={color}
         />
       </View>
-      <ProgressTrack fraction={progress.completedFraction} color={color} />
+      <ProgressBar
+        label={t('trip.progress')}
+        fraction={progress.completedFraction}
+        style={[styles.track, { backgroundColor: Color(color).alpha(TRACK_OPACITY).string() }]}
+        fillStyle={[styles.fill, { backgroundColor: color }]}
+      />
     </View>
   );
 }
