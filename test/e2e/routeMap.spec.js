@@ -64,3 +64,29 @@ test('the stop list opens at campus, part-way along the route', async ({ launchA
   await expect(page.getByRole('button', { name: /^HKUST \(South\)/ })).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Junk Bay Villa/ })).not.toBeInViewport();
 });
+
+test('the stop list opens at the stop that the rider came from', async ({ launchApp }) => {
+  const { page, pressControl } = await launchApp({ path: 'stop/hkust-north', failure: 'offline' });
+
+  await pressControl('Route 11, To Hang Hau Village');
+
+  await expect(page.getByRole('button', { name: /^HKUST \(North\)/ })).toBeInViewport();
+});
+
+test.describe('at 320 pt and 200% text', () => {
+  test.use({ textScale: 2, locale: 'zh-HK', viewport: { width: 320, height: 568 } });
+
+  test('the timeline has no gap after the stop that it opens at', async ({ launchApp }) => {
+    const { page, t } = await launchApp({ path: 'route/792M' });
+    const getItem = (stopName) => page.getByTestId('stop-list-item').filter({ hasText: stopName });
+    await expect(getItem('香港科技大學')).toContainText(t('arrivals.estimated'));
+
+    async function measureGap() {
+      const campusBox = await getItem('香港科技大學').boundingBox();
+      const nextBox = await getItem('大埔仔坳').boundingBox();
+      return Math.abs(nextBox.y - campusBox.y - campusBox.height);
+    }
+
+    await expect.poll(measureGap).toBeLessThan(2);
+  });
+});

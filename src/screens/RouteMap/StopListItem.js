@@ -25,7 +25,7 @@ export function StopListItem({ visit, nextVisit, feeds, isSelected, hasTimes }) 
   const railState = nextVisit ? 'upcoming' : 'none';
   const openStop = () => navigation.navigate('StopDetail', getVisitParams(visit));
   return (
-    <View>
+    <View testID="stop-list-item">
       {waitingVehicles.map((vehicle, index) => (
         <VehicleRow key={vehicle.id} vehicle={vehicle} visit={visit} isFirst={index === 0} />
       ))}
